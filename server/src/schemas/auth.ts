@@ -1,7 +1,10 @@
+import { domainToASCII } from 'node:url';
 import { z } from 'zod';
 import { idSchema } from './fields.js';
 
 const MAX_EMAIL_LENGTH = 254;
+const DOMAIN_PATTERN = /(?<=@)[\p{L}\p{N}.-]+$/u;
+const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][^.@]+$/;
 
 // NFKC maps the full-width characters of Japanese keyboards to ASCII.
 const emailSchema = z
@@ -9,8 +12,11 @@ const emailSchema = z
   .normalize('NFKC')
   .trim()
   .toLowerCase()
+  .overwrite((email) => email.replace(DOMAIN_PATTERN, (domain) => domainToASCII(domain)))
   .max(MAX_EMAIL_LENGTH, { abort: true })
-  .check(z.email());
+  // zod's default pattern rejects the consecutive dots of Japanese carrier addresses.
+  .check(z.email({ pattern: z.regexes.html5Email }))
+  .refine((email) => TOP_LEVEL_DOMAIN_PATTERN.test(email), 'must end with a top-level domain');
 
 const languageSchema = z.enum(['en', 'ja', 'fr', 'de']).meta({ id: 'Language' });
 
@@ -24,8 +30,7 @@ export const verifyRequestSchema = z
     code: z
       .string()
       .normalize('NFKC')
-      .overwrite((code) => code.replace(/[\s-]/g, ''))
-      .regex(/^\d{6}$/, 'must be six digits'),
+      .overwrite((code) => code.replace(/[\s-]/g, '')),
   })
   .meta({ id: 'VerifyRequest' });
 
