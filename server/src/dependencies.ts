@@ -1,0 +1,15 @@
+import type { Logger } from 'pino';
+import type { AccessTokenKey } from './auth/accessTokens.js';
+import type { ServerConfig } from './config.js';
+import type { Database } from './database/tables.js';
+import type { MailTransport } from './mail/transport.js';
+import type { RateLimits } from './rateLimits.js';
+
+export interface Dependencies {
+  accessTokenKey: AccessTokenKey;
+  config: ServerConfig;
+  database: Database;
+  logger: Logger;
+  mailTransport: MailTransport;
+  rateLimits: RateLimits;
+}
