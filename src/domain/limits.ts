@@ -1,0 +1,5 @@
+/** Applies to names, titles and locations. */
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 5000;
+export const MAX_SUB_MATCH_COUNT = 30;
+export const MAX_DURATION_MIN = 24 * 60;

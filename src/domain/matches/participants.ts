@@ -1,0 +1,30 @@
+import { isTeamMatch, type Match, type MatchRecord, type SubMatch } from '../records';
+
+/** A singles or doubles that the user played, on its own or inside a team match. */
+export type OwnMatch = Match | SubMatch;
+
+export type Participants = Pick<SubMatch, 'partnerId' | 'opponentIds'>;
+export type PlayerRole = 'opponent' | 'partner';
+
+/** Bounds the search for recent players, so that opening a form costs the same in any journal. */
+const RECENT_MATCH_COUNT = 200;
+
+export function listOwnMatches(match: MatchRecord): readonly OwnMatch[] {
+  return isTeamMatch(match) ? match.rubbers.filter((subMatch) => subMatch.played) : [match];
+}
+
+function listPlayerIds({ partnerId, opponentIds = [] }: Participants, role: PlayerRole): string[] {
+  if (role === 'opponent') {
+    return opponentIds;
+  }
+  return partnerId ? [partnerId] : [];
+}
+
+/** Distinct ids, most recently met first. `matches` must be sorted newest first. */
+export function listRecentPlayerIds(matches: readonly MatchRecord[], role: PlayerRole): string[] {
+  const playerIds = matches
+    .slice(0, RECENT_MATCH_COUNT)
+    .flatMap(listOwnMatches)
+    .flatMap((ownMatch) => listPlayerIds(ownMatch, role));
+  return [...new Set(playerIds)];
+}
