@@ -1,0 +1,19 @@
+import { createContext, use, type Context } from 'react';
+
+/** Creates a context without a default value, and a hook that throws outside its provider. */
+export function createRequiredContext<Value>(
+  contextName: string,
+): [Context<Value | undefined>, () => Value] {
+  const context = createContext<Value | undefined>(undefined);
+  context.displayName = contextName;
+
+  function useRequiredContext(): Value {
+    const value = use(context);
+    if (value === undefined) {
+      throw new Error(`${contextName} has no provider above this component`);
+    }
+    return value;
+  }
+
+  return [context, useRequiredContext];
+}

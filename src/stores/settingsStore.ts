@@ -1,0 +1,31 @@
+import type { StoreApi } from 'zustand';
+
+import type { LocalDate } from '@/domain/dates';
+import type { LanguageSetting } from '@/i18n/languages';
+import type { KeyValueStorage } from '@/services/types';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export interface Settings {
+  language: LanguageSetting;
+  colorScheme: 'system' | 'light' | 'dark';
+  /** Null means that new events have no reminder. */
+  defaultReminderOffsetMin: number | null;
+  lastExportDate?: LocalDate;
+  syncEnabled: boolean;
+  userSubject?: string;
+  lastSyncAt?: string;
+}
+
+export type SettingsStore = StoreApi<Settings>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  language: 'system',
+  colorScheme: 'system',
+  defaultReminderOffsetMin: 60,
+  syncEnabled: false,
+};
+
+export function createSettingsStore(storage: KeyValueStorage): Promise<SettingsStore> {
+  return createPersistedStore(DEFAULT_SETTINGS, { storage, key: 'settings', version: 1 });
+}
