@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getMonthStart, listMonthWeeks, listWeekdays, type LocalDate } from '@/domain/dates';
+import { useFormatters } from '@/i18n/FormattersContext';
+import { useFirstWeekday, useToday } from '@/stores/hooks';
+import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
+
+import { Text } from '../display/Text';
+import { DayCell, type DayDecoration } from './DayCell';
+
+export interface MonthGridProps {
+  /** The first day of the month. */
+  month: LocalDate;
+  selectedDate: LocalDate | undefined;
+  onSelectDate: (date: LocalDate) => void;
+  getDecoration?: (date: LocalDate, columnIndex: number) => DayDecoration | undefined;
+}
+
+export function MonthGrid({
+  month,
+  selectedDate,
+  onSelectDate,
+  getDecoration,
+}: MonthGridProps): ReactNode {
+  const { formatWeekday } = useFormatters();
+  const today = useToday();
+  const firstWeekday = useFirstWeekday();
+  return (
+    <View>
+      <View aria-hidden style={styles.week}>
+        {listWeekdays(firstWeekday).map((weekday) => (
+          <Text
+            key={weekday}
+            variant="small"
+            color="onSurfaceVariant"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.weekdayName}
+          >
+            {formatWeekday(weekday, 'short')}
+          </Text>
+        ))}
+      </View>
+      {listMonthWeeks(month, firstWeekday).map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((date, columnIndex) => (
+            <DayCell
+              key={date}
+              date={date}
+              isInMonth={getMonthStart(date) === month}
+              isToday={date === today}
+              isSelected={date === selectedDate}
+              decoration={getDecoration?.(date, columnIndex)}
+              onPress={() => onSelectDate(date)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  weekdayName: { flex: 1, marginBottom: SPACING.xs },
+});

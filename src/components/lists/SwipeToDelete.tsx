@@ -1,0 +1,72 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { createContext, use, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { COMPACT_FONT_SCALE, createThemedStyles, SPACING } from '@/theme';
+
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+const ACTION_WIDTH = 96;
+
+type RowActions = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+
+const RowActionsContext = createContext<RowActions>({});
+
+/** Props for a row's control that offer the swipe action to screen readers. */
+export function useRowActions(): RowActions {
+  return use(RowActionsContext);
+}
+
+interface SwipeToDeleteProps extends PropsWithChildren {
+  /** Must ask for confirmation. The row slides back, so a recycled row is never left open. */
+  onDelete: () => void;
+}
+
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const rowActions: RowActions = {
+    accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+    onAccessibilityAction: () => onDelete(),
+  };
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      containerStyle={styles.container}
+      childrenContainerStyle={styles.row}
+      onSwipeableWillOpen={() => {
+        swipeableRef.current?.close();
+        onDelete();
+      }}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <Icon source={Trash} color="onError" />
+          <Text variant="smallBold" color="onError" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t('common.delete')}
+          </Text>
+        </View>
+      )}
+    >
+      <RowActionsContext value={rowActions}>{children}</RowActionsContext>
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Extends over the card's padding, so that the action reaches the card's edge.
+  container: { marginHorizontal: -SPACING.lg },
+  row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    backgroundColor: colors.error,
+  },
+}));

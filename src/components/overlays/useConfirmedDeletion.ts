@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Edit } from '@/domain/records';
+import { useSaveEdits } from '@/stores/hooks';
+
+import { useOverlays } from './OverlayContext';
+
+export interface Deletion {
+  title: string;
+  message: string;
+  /** The snackbar text once the deletion is stored. */
+  deletedMessage: string;
+  edits: readonly Edit[];
+  /** Runs before the write, so a detail screen can close without showing its deleted state. */
+  onConfirm?: () => void;
+}
+
+/** Returns a function that asks for confirmation, writes the deletion and reports the outcome. */
+export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
+  const { t } = useTranslation();
+  const { showDialog, showSnackbar } = useOverlays();
+  const saveEdits = useSaveEdits();
+
+  return async ({ title, message, deletedMessage, edits, onConfirm }) => {
+    const isConfirmed = await showDialog({
+      title,
+      message,
+      actions: [{ value: true, label: t('common.delete'), variant: 'destructive' }],
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    onConfirm?.();
+    try {
+      await saveEdits(edits);
+      showSnackbar(deletedMessage);
+    } catch (error) {
+      console.error('Failed to write a deletion', error);
+      showSnackbar(t('common.deleteFailed'));
+    }
+  };
+}
