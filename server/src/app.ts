@@ -11,6 +11,13 @@ import { handleError } from './http/handleError.js';
 import { createRequestLogger } from './logger.js';
 import { createSyncRouter } from './sync/routes.js';
 
+// The fastest levels already reduce a page to a fifth, and that fits in one output chunk.
+const COMPRESSION_OPTIONS = {
+  level: 1,
+  chunkSize: 64 * 1024,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export function createApp(dependencies: Dependencies): Express {
   const { config, database, logger } = dependencies;
   const app = express();
@@ -20,9 +27,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'] }));
-  app.use(
-    compression({ level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } }),
-  );
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

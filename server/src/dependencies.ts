@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { AccessTokenKey } from './auth/accessTokens.js';
 import type { ServerConfig } from './config.js';
@@ -11,5 +12,7 @@ export interface Dependencies {
   database: Database;
   logger: Logger;
   mailTransport: MailTransport;
+  /** The connections of `database`. Sync uses them for prepared statements, which Kysely lacks. */
+  pool: Pool;
   rateLimits: RateLimits;
 }

@@ -31,7 +31,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const accessTokenKey = await deriveAccessTokenKey(config.AUTH_SECRET);
   const { pool, database } = await connectDatabase(config.DATABASE_URL, logger);
   const rateLimits = createRateLimits(pool, config.AUTH_SECRET);
-  const httpServer = createServer(createApp({ ...options, accessTokenKey, database, rateLimits }));
+  const httpServer = createServer(
+    createApp({ ...options, accessTokenKey, database, pool, rateLimits }),
+  );
 
   try {
     await assertMigrated(database);

@@ -95,6 +95,16 @@ describe('last write wins', () => {
     expect(await device.pullChanges(nextSince)).toEqual([newer]);
   });
 
+  it('keeps the newest of eight concurrent edits', async ({ device }) => {
+    const edits = [8, 7, 6, 5, 4, 3, 2, 1].map((day) =>
+      editChange(original, { updatedAt: `2026-04-0${day}T10:00:00.000Z` }),
+    );
+
+    await Promise.all(edits.map((edit) => device.pushChanges([edit])));
+
+    expect(await device.pullChanges()).toEqual([edits[0]]);
+  });
+
   it('collapses duplicates in a batch to the newest', async ({ device }) => {
     const upperCaseDuplicate = editChange(original, { id: original.record.id.toUpperCase() });
 

@@ -11,7 +11,7 @@ import { validateChanges } from './validateChanges.js';
 type SyncResponse<Body = unknown> = Response<Body, { accountId: string }>;
 
 export function createSyncRouter(dependencies: Dependencies): Router {
-  const { database, rateLimits } = dependencies;
+  const { pool, rateLimits } = dependencies;
   const router = Router();
   const parseBody = json({ limit: MAX_PUSH_BODY_BYTES });
 
@@ -32,13 +32,13 @@ export function createSyncRouter(dependencies: Dependencies): Router {
   ): Promise<void> {
     const { changes } = parseInput(pushEnvelopeSchema, request.body);
     const { validChanges, rejected } = validateChanges(changes);
-    await storeChanges(database, response.locals.accountId, validChanges);
+    await storeChanges(pool, response.locals.accountId, validChanges);
     response.json({ accepted: validChanges.map((change) => change.id), rejected });
   }
 
   async function pullChanges(request: Request, response: SyncResponse<string>): Promise<void> {
     const { since } = parseInput(pullQuerySchema, request.query);
-    const pageJson = await readPage(database, response.locals.accountId, new Date(since ?? 0));
+    const pageJson = await readPage(pool, response.locals.accountId, new Date(since ?? 0));
     response.type('json').send(pageJson);
   }
 
