@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { recordTypeSchema } from '../src/schemas/records.js';
-import { it } from './support/fixtures.js';
+import { it, waitForBlockedQueries } from './support/fixtures.js';
 import { createChange, editChange } from './support/records.js';
 
 const EMAIL = 'mika@example.test';
@@ -78,6 +78,21 @@ describe('account deletion', () => {
     await otherAccount.http.delete('/account').expect(204);
 
     expect(await device.pullChanges()).toEqual([change]);
+  });
+
+  it('does not deadlock with a concurrent sign-in', async ({ server, database }) => {
+    const device = await server.signIn(EMAIL);
+    const code = await server.receiveCode(EMAIL);
+    // The deletion holds the account row while its cascade waits for this lock.
+    const lock = await database.lockTable('matches');
+    const deletion = device.http.delete('/account').then(({ status }) => status);
+    await waitForBlockedQueries(database, 1);
+    const signIn = server.verifyCode(EMAIL, code).then(({ status }) => status);
+    await waitForBlockedQueries(database, 2);
+
+    await lock.release();
+
+    expect(await Promise.all([deletion, signIn])).toEqual([204, 200]);
   });
 
   it('gives the address a new subject at its next sign-in', async ({ server }) => {

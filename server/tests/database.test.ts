@@ -1,9 +1,9 @@
 import { pino } from 'pino';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import { connectDatabase } from '../src/database/connection.js';
 import { deleteExpiredRows } from '../src/database/deleteExpiredRows.js';
 import { migrateDatabase } from '../src/database/migrator.js';
-import { it, POLL_OPTIONS } from './support/fixtures.js';
+import { it, waitForBlockedQueries } from './support/fixtures.js';
 import { createChange } from './support/records.js';
 
 const logger = pino({ level: 'silent' });
@@ -33,9 +33,7 @@ describe('connection loss', () => {
         .post('/sync/push')
         .send({ changes })
         .expect(503, /database_unavailable/),
-      vi
-        .waitUntil(() => lock.hasBlockedQuery(), POLL_OPTIONS)
-        .then(database.terminateServerConnections),
+      waitForBlockedQueries(database, 1).then(database.terminateServerConnections),
     ]).finally(lock.release);
 
     expect(await device.pullChanges()).toEqual([]);

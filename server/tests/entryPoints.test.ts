@@ -5,7 +5,7 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { createApiClient } from './support/apiClient.js';
 import { defineTestDatabase, type TestDatabase } from './support/database.js';
 import { TEST_ENVIRONMENT } from './support/environment.js';
-import { it, POLL_OPTIONS } from './support/fixtures.js';
+import { it, POLL_OPTIONS, waitForBlockedQueries } from './support/fixtures.js';
 import { createChange } from './support/records.js';
 
 const DEV_URL_PATTERN = /http:\/\/127\.0\.0\.1:\d+/;
@@ -74,7 +74,7 @@ describe('production entry point', () => {
     const device = await createApiClient(`http://127.0.0.1:${port}`, smtpListener).signIn();
     const lock = await database.lockTable('matches');
     const pushResponse = device.pushChanges([createChange('Match')]);
-    await vi.waitUntil(() => lock.hasBlockedQuery(), POLL_OPTIONS);
+    await waitForBlockedQueries(database, 1);
 
     child.kill('SIGTERM');
     await waitForOutput(/server stopping/);
@@ -119,6 +119,21 @@ describe('development entry point', () => {
     const client = createApiClient(await waitForOutput(DEV_URL_PATTERN), smtpListener);
 
     expect(await client.receiveCode('mika@example.test')).toHaveLength(6);
+  });
+
+  it('allows both origins of the preview', async ({ database, smtpListener }) => {
+    const { waitForOutput } = spawnEntryPoint('dev/main.ts', {
+      DATABASE_URL: database.url,
+      PORT: '0',
+    });
+    const { http } = createApiClient(await waitForOutput(DEV_URL_PATTERN), smtpListener);
+
+    for (const origin of ['http://localhost:8082', 'http://127.0.0.1:8082']) {
+      await http
+        .options('/sync/push')
+        .set('Origin', origin)
+        .expect('Access-Control-Allow-Origin', origin);
+    }
   });
 
   it('names an unreachable database without its password', async () => {

@@ -25,19 +25,18 @@ export function signIn(
 }
 
 /** Foreign keys cascade the deletion to sessions, refresh tokens and records. */
-export function deleteAccount(
+export async function deleteAccount(
   database: Database,
   secret: string,
   accountId: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const account = await transaction
-      .deleteFrom('accounts')
-      .where('id', '=', accountId)
-      .returning('email')
-      .executeTakeFirst();
-    if (account) {
-      await deleteCode(transaction, secret, account.email);
-    }
-  });
+  // Not one transaction: signIn locks the same two rows in the opposite order and would deadlock.
+  const account = await database
+    .deleteFrom('accounts')
+    .where('id', '=', accountId)
+    .returning('email')
+    .executeTakeFirst();
+  if (account) {
+    await deleteCode(database, secret, account.email);
+  }
 }

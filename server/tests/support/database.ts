@@ -50,15 +50,15 @@ export function defineTestDatabase() {
     async lockTable(tableName: string) {
       const client = await openClient();
       await client.query(`begin; lock table ${tableName} in exclusive mode`);
-      return {
-        release: () => client.end(),
-        async hasBlockedQuery(): Promise<boolean> {
-          const { rows } = await client.query(
-            'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
-          );
-          return rows.length > 0;
-        },
-      };
+      return { release: () => client.end() };
+    },
+
+    async countBlockedQueries(): Promise<number> {
+      const rows = await runQuery(
+        `select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'`,
+        [name],
+      );
+      return rows.length;
     },
 
     async dumpAllRows(): Promise<string> {

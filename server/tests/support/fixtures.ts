@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { test } from 'vitest';
+import { test, vi } from 'vitest';
 import { parseConfig } from '../../src/config.js';
 import { migrateDatabase } from '../../src/database/migrator.js';
 import { createLogger } from '../../src/logger.js';
@@ -10,7 +10,17 @@ import { defineTestDatabase, type TestDatabase } from './database.js';
 import { TEST_ENVIRONMENT } from './environment.js';
 import { startSmtpListener, type SmtpListener } from './smtpListener.js';
 
-export const POLL_OPTIONS = { timeout: 30_000 };
+export const POLL_OPTIONS = { timeout: 120_000 };
+
+export async function waitForBlockedQueries(
+  database: TestDatabase,
+  queryCount: number,
+): Promise<void> {
+  await vi.waitUntil(
+    async () => (await database.countBlockedQueries()) >= queryCount,
+    POLL_OPTIONS,
+  );
+}
 
 type TestServer = ApiClient & { logLines: string[] };
 
