@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, vi } from 'vitest';
 import { createEmail, type ApiClient } from './support/apiClient.js';
 import { it } from './support/fixtures.js';
 
@@ -21,6 +21,8 @@ function refreshFromIp(server: ApiClient, ipAddress: string) {
   return server.refreshTokens('unknown').set('X-Forwarded-For', ipAddress);
 }
 
+// A frozen clock keeps a window open however long its requests take.
+beforeEach(() => void vi.setSystemTime(START_TIME_MS));
 afterEach(() => vi.useRealTimers());
 
 describe('limit for each email address', () => {
@@ -72,11 +74,11 @@ describe('limit for each email address', () => {
 
 describe('limit for each IP address', () => {
   it('refuses the 101st code in an hour', async ({ server }) => {
-    await Promise.all(
-      Array.from({ length: 100 }, () => server.requestCode(createEmail()).expect(204)),
+    await repeatRequest(20, () =>
+      Promise.all(Array.from({ length: 5 }, () => server.requestCode(createEmail()).expect(204))),
     );
 
-    await server.requestCode(createEmail()).expect(429).expect('Retry-After', /^\d+$/);
+    await server.requestCode(createEmail()).expect(429).expect('Retry-After', '3600');
   });
 
   it('ignores X-Forwarded-For without TRUST_PROXY', async ({ server }) => {
@@ -102,7 +104,6 @@ describe('limit for each IP address', () => {
 
 describe('limit for each account', () => {
   it('refuses its 1,001st sync request in a minute', async ({ server }) => {
-    vi.setSystemTime(START_TIME_MS);
     const [device, otherAccount] = [await server.signIn(), await server.signIn()];
     await repeatRequest(1000, () => device.pullPage());
 
