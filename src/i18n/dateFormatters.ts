@@ -16,6 +16,7 @@ import {
 import type { DeviceLocale } from '@/services/types';
 
 import type { Language } from './languages';
+import { capitalizeText } from './textFormatters';
 
 /** Thursday 21 January; 21 January; 21 Jan; Thu 21 Jan; January; Jan. */
 type DateStyle = 'heading' | 'long' | 'short' | 'shortWithWeekday' | 'month' | 'shortMonth';
@@ -72,6 +73,8 @@ export interface DateFormatters {
   formatDate: (date: LocalDate, style: DateStyle, yearDisplay?: YearDisplay) => string;
   /** "Today", "Tomorrow" or "Yesterday" where one applies, and otherwise the date. */
   formatRelativeDate: (date: LocalDate, style: DateStyle) => string;
+  /** The heading of a day's records in a list. */
+  formatDayHeading: (date: LocalDate) => string;
   formatDateRange: (range: DateRange) => string;
   formatWeekday: (weekday: Weekday, width: 'short' | 'long') => string;
   formatTime: (time: LocalTime) => string;
@@ -137,6 +140,7 @@ export function createDateFormatters(
   return {
     formatDate,
     formatDateRange,
+    formatDayHeading: (date) => capitalizeText(formatDate(date, 'heading')),
     formatRelativeDate: (date, style) => relativeDateNames.get(date) ?? formatDate(date, style),
     formatWeekday: (weekday, width) =>
       dayjs(today)

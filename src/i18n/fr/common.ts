@@ -1,0 +1,70 @@
+import type { common as source } from '../en/common';
+import type { Translation } from '../types';
+
+export const common: Translation<typeof source> = {
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  tomorrow: 'Demain',
+  date: 'Date',
+  location: 'Lieu',
+  name: 'Nom',
+  notes: 'Notes',
+  loading: 'Chargement',
+  tryAgain: 'Réessayer',
+  back: 'Retour',
+  close: 'Fermer',
+  goBack: 'Revenir en arrière',
+  add: 'Ajouter',
+  edit: 'Modifier',
+  delete: 'Supprimer',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  done: 'Terminé',
+  seeAll: 'Tout voir',
+  addMatch: 'Noter un match',
+  addPractice: 'Noter une séance',
+  saveFailed:
+    'Enregistrement impossible. Votre saisie est conservée. Vérifiez l’espace libre et réessayez.',
+  deleteFailed: 'Suppression impossible. Rien n’a été modifié.',
+  clearSearch: 'Effacer la recherche',
+  searchOrAdd: 'Chercher ou ajouter un nom',
+  addNamed: 'Ajouter « {{name}} »',
+  chooseMonth: 'Choisir un mois',
+  hour: 'Heure',
+  minute: 'Minutes',
+  noTime: 'Sans heure',
+  increase: '{{label}} : un de plus',
+  decrease: '{{label}} : un de moins',
+  previous: { month: 'Mois précédent', year: 'Année précédente' },
+  next: { month: 'Mois suivant', year: 'Année suivante' },
+  tabs: { Home: 'Accueil', Calendar: 'Agenda', Log: 'Journal', Stats: 'Stats', More: 'Plus' },
+  failure: {
+    database: {
+      title: 'Votre journal ne s’ouvre pas',
+      message: 'Rien n’a été supprimé. Vérifiez l’espace libre du téléphone, puis réessayez.',
+    },
+    newerDatabase: {
+      title: 'Mettez Rallybook à jour',
+      message: 'Ce journal vient d’une version plus récente. Mettez l’app à jour pour l’ouvrir.',
+    },
+    render: {
+      title: 'Balle dans le filet',
+      message: 'Un problème est survenu sur cet écran. Tout ce qui est enregistré est intact.',
+    },
+  },
+  deletedRecord: {
+    title: 'Cette entrée n’existe plus',
+    message: 'Elle a été supprimée, ici ou sur un autre téléphone.',
+  },
+  noResults: {
+    title: 'Aucun résultat',
+    message: 'Aucune entrée ne correspond à cette recherche ou à ce filtre.',
+    reset: 'Tout afficher',
+  },
+  discard: {
+    title: 'Abandonner la saisie ?',
+    message: 'Vos modifications ne sont pas enregistrées.',
+    confirm: 'Abandonner',
+    keepEditing: 'Continuer la saisie',
+  },
+};

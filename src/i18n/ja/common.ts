@@ -1,0 +1,70 @@
+import type { common as source } from '../en/common';
+import type { TranslationWithoutSingular } from '../types';
+
+export const common: TranslationWithoutSingular<typeof source> = {
+  today: '今日',
+  yesterday: '昨日',
+  tomorrow: '明日',
+  date: '日付',
+  location: '場所',
+  name: '名前',
+  notes: 'メモ',
+  loading: '読み込み中',
+  tryAgain: 'もう一度試す',
+  back: '戻る',
+  close: '閉じる',
+  goBack: '前の画面に戻る',
+  add: '追加',
+  edit: '編集',
+  delete: '削除',
+  cancel: 'キャンセル',
+  save: '保存',
+  done: '完了',
+  seeAll: 'すべて見る',
+  addMatch: '試合を記録',
+  addPractice: '練習を記録',
+  saveFailed:
+    '保存できませんでした。入力内容は残っています。空き容量を確認して、もう一度お試しください。',
+  deleteFailed: '削除できませんでした。記録は変更されていません。',
+  clearSearch: '検索をクリア',
+  searchOrAdd: '名前を検索・追加',
+  addNamed: '「{{name}}」を追加',
+  chooseMonth: '月を選択',
+  hour: '時',
+  minute: '分',
+  noTime: '時刻なし',
+  increase: '{{label}}を1増やす',
+  decrease: '{{label}}を1減らす',
+  previous: { month: '前の月', year: '前の年' },
+  next: { month: '次の月', year: '次の年' },
+  tabs: { Home: 'ホーム', Calendar: 'カレンダー', Log: '記録', Stats: '統計', More: 'その他' },
+  failure: {
+    database: {
+      title: '記録を開けませんでした',
+      message: 'データは削除されていません。端末の空き容量を確認して、もう一度お試しください。',
+    },
+    newerDatabase: {
+      title: 'Rallybookを更新してください',
+      message: 'この記録は新しいバージョンで保存されています。アプリを更新すると開けます。',
+    },
+    render: {
+      title: 'ネットにかかりました',
+      message: 'この画面で問題が発生しました。保存済みの記録は無事です。',
+    },
+  },
+  deletedRecord: {
+    title: 'この記録はありません',
+    message: 'この端末か別の端末で削除されました。',
+  },
+  noResults: {
+    title: '見つかりませんでした',
+    message: '検索や絞り込みの条件に合う記録はありません。',
+    reset: 'すべて表示',
+  },
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄する',
+    keepEditing: '入力を続ける',
+  },
+};
