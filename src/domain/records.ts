@@ -27,6 +27,7 @@ export type RecordOf<Type extends RecordType> = Exclude<
 
 export type MatchRecord = Match | TeamMatch;
 export type MatchFormat = Match['format'];
+export type OwnFormat = SubMatch['format'];
 export type MatchKind = Match['kind'];
 export type MatchResult = Match['result'];
 export type TeamResult = TeamMatch['result'];

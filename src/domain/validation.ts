@@ -16,6 +16,7 @@ export type ValidationCode =
   | 'gameTotalsInvalid'
   | 'terminationResultRequired'
   | 'tooManySubMatches'
+  | 'scheduledCountInvalid'
   | 'moreResultsThanScheduled'
   // Practice
   | 'endTimeBeforeStart'
@@ -32,6 +33,7 @@ export type ValidationCode =
   // Goals
   | 'targetInvalid'
   | 'targetNotInteger'
+  | 'targetTooLarge'
   // Account
   | 'emailInvalid'
   | 'codeInvalid';

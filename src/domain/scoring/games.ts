@@ -3,13 +3,15 @@ import Joi from 'joi';
 import type { Game, GameTotals, Termination } from '../records';
 
 export const BEST_OF_OPTIONS = [3, 5, 7] as const;
-export type BestOf = (typeof BEST_OF_OPTIONS)[number];
+export const MAX_GAME_COUNT = Math.max(...BEST_OF_OPTIONS);
 
 export const MAX_SCORE = 99;
 export const WINNING_SCORE = 11;
 const WINNING_MARGIN = 2;
 
-export type Score = Pick<Game, 'my' | 'their'>;
+export const SIDES = ['my', 'their'] as const;
+export type Side = (typeof SIDES)[number];
+export type Score = Pick<Game, Side>;
 
 export type GameErrorCode =
   /** A score is not an integer from 0 to 99. */
@@ -92,4 +94,11 @@ export function areGameTotalsValid({ my, their }: GameTotals, bestOf: number): b
     !gameCountSchema.validate(their).error &&
     my + their <= bestOf
   );
+}
+
+/** Every game count that ends a match, from the clearest win to the clearest loss. */
+export function listFinalGameTotals(bestOf: number): GameTotals[] {
+  const requiredCount = getRequiredGameCount(bestOf);
+  const wins = Array.from({ length: requiredCount }, (_, their) => ({ my: requiredCount, their }));
+  return [...wins, ...wins.map(({ my, their }) => ({ my: their, their: my })).reverse()];
 }

@@ -1,6 +1,5 @@
 import type { SubMatch, TeamMatch } from '../records';
 
-export const MIN_SCHEDULED_SUB_MATCH_COUNT = 2;
 /** Without a scheduled count, fewer decided sub-matches are an evening still in progress. */
 const MIN_DECIDED_COUNT_FOR_RESULT = 3;
 /** Without a scheduled count, 2-2 is more likely an unfinished first-to-3 than a draw. */
@@ -15,7 +14,7 @@ export interface TeamScoring extends Pick<
 
 export type TeamOutcome = Pick<TeamMatch, 'result' | 'won' | 'lost'>;
 
-export function getTotalSubMatchCount(teamMatch: TeamScoring): number {
+function getTotalSubMatchCount(teamMatch: TeamScoring): number {
   const {
     rubbers,
     scheduledSubMatchCount,
@@ -26,7 +25,8 @@ export function getTotalSubMatchCount(teamMatch: TeamScoring): number {
 }
 
 export function getRequiredWinCount(teamMatch: TeamScoring): number {
-  return Math.floor(getTotalSubMatchCount(teamMatch) / 2) + 1;
+  // One entered sub-match is not a first-to-1: a result needs at least two wins.
+  return Math.max(2, Math.floor(getTotalSubMatchCount(teamMatch) / 2) + 1);
 }
 
 export function computeTeamResult(teamMatch: TeamScoring): TeamOutcome {
