@@ -1,10 +1,17 @@
 import type { Services, Unsubscribe } from '@/services/types';
 
 import { watchDeviceState } from './deviceStore';
+import { watchReminders } from './reminderUpdates';
 import type { Stores } from './stores';
 
 /** Starts the work that runs for as long as the app does. The result stops all of it. */
 export function startBackgroundTasks(stores: Stores, services: Services): Unsubscribe {
-  const stopFunctions = [watchDeviceState(stores.device, services)];
+  services.files
+    .deleteTemporaryFiles()
+    .catch((error: unknown) => console.error('Failed to delete temporary files', error));
+  const stopFunctions = [
+    watchDeviceState(stores.device, services),
+    watchReminders(stores, services),
+  ];
   return () => stopFunctions.forEach((stopTask) => stopTask());
 }

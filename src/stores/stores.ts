@@ -1,6 +1,6 @@
 import { createRequiredContext } from '@/services/createRequiredContext';
 import type { Services } from '@/services/types';
-import { NewerSchemaError, openDatabase } from '@/storage/database';
+import { NewerSchemaError, openDatabase, type Database } from '@/storage/database';
 
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createDraftStore, type DraftStore } from './draftStore';
@@ -14,6 +14,7 @@ export interface PreferenceStores {
 }
 
 export interface Stores extends PreferenceStores {
+  database: Database;
   journal: JournalStore;
   drafts: DraftStore;
 }
@@ -42,7 +43,7 @@ async function createStores(
   const database = await openDatabase(await services.openSqlConnection());
   const journal = await createJournalStore(database);
   const drafts = await createDraftStore(services.keyValueStorage);
-  return { ...preferenceStores, journal, drafts };
+  return { ...preferenceStores, database, journal, drafts };
 }
 
 export async function loadStores(

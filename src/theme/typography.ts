@@ -11,6 +11,7 @@ export const TEXT_VARIANTS = {
   score: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, lineHeight: 48 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 36 },
   header: { fontFamily: FONT_FAMILIES.bold, fontSize: 20, lineHeight: 26 },
+  rowScore: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 23 },
   section: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 21 },
   bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 21 },
@@ -23,7 +24,13 @@ export const TEXT_VARIANTS = {
   scriptLabel: { fontFamily: FONT_FAMILIES.script, fontSize: 14, lineHeight: 20 },
   script: { fontFamily: FONT_FAMILIES.script, fontSize: 16, lineHeight: 23 },
   scriptHeading: { fontFamily: FONT_FAMILIES.script, fontSize: 19, lineHeight: 26 },
-  scriptFigure: { fontFamily: FONT_FAMILIES.script, fontSize: 26, lineHeight: 34 },
+  // Without the spacing, this font's decimal point merges with the digits beside it.
+  scriptFigure: {
+    fontFamily: FONT_FAMILIES.script,
+    fontSize: 26,
+    lineHeight: 34,
+    letterSpacing: 1.5,
+  },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

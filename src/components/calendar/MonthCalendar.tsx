@@ -10,12 +10,12 @@ import { useFormatters } from '@/i18n/FormattersContext';
 import { capitalizeText } from '@/i18n/textFormatters';
 import { COMPACT_FONT_SCALE, MOTION_MS, SPACING } from '@/theme';
 
+import { MonthGrid, type MonthGridProps } from './MonthGrid';
+import { MonthPickerSheet } from './MonthPickerSheet';
 import { PeriodStepper } from '../controls/PeriodStepper';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { MonthGrid, type MonthGridProps } from './MonthGrid';
-import { MonthPickerSheet } from './MonthPickerSheet';
 
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 48;

@@ -6,8 +6,8 @@ import { useFormatters } from '@/i18n/FormattersContext';
 import { useFirstWeekday, useToday } from '@/stores/hooks';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 
-import { Text } from '../display/Text';
 import { DayCell, type DayDecoration } from './DayCell';
+import { Text } from '../display/Text';
 
 export interface MonthGridProps {
   /** The first day of the month. */

@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { RADIUS, SPACING, useTheme, type ColorName } from '@/theme';
 
+import { Touchable } from './Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable } from './Touchable';
 
 const VARIANTS = {
   filled: { content: 'onPrimary', background: 'primary', border: 'primary' },

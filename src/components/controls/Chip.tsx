@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useTheme, type ColorName } from '@/theme';
 
+import { Touchable } from './Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable } from './Touchable';
 
 const VARIANTS = {
   plain: { content: 'onSurface', background: 'surface', border: 'outlineVariant' },

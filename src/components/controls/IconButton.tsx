@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/theme';
 
-import { Icon } from '../display/Icon';
 import { Touchable } from './Touchable';
+import { Icon } from '../display/Icon';
 
 interface IconButtonProps {
   icon: LucideIcon;

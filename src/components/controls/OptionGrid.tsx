@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, createThemedStyles, RADIUS } from '@/theme';
 
-import { Text } from '../display/Text';
 import type { SelectionProps } from './options';
 import { Touchable } from './Touchable';
+import { Text } from '../display/Text';
 
 const CELL_PADDING = 2;
 

@@ -3,9 +3,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { COMPACT_FONT_SCALE, createThemedStyles, RADIUS, SPACING } from '@/theme';
 
-import { Text } from '../display/Text';
 import type { SelectionProps } from './options';
 import { Touchable } from './Touchable';
+import { Text } from '../display/Text';
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   style?: StyleProp<ViewStyle>;

@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '../overlays/OptionSheet';
 import { Chip } from './Chip';
 import type { SelectionProps } from './options';
+import { OptionSheet } from '../overlays/OptionSheet';
 
 /** A filter that opens a sheet. It is highlighted unless the first option, "all", is selected. */
 export function SelectChip<Value>(selection: SelectionProps<Value>): ReactNode {

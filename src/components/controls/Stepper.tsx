@@ -2,23 +2,41 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, createThemedStyles, RADIUS, SPACING } from '@/theme';
+import { parseInteger } from '@/domain/numbers';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  FONT_FAMILIES,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TEXT_VARIANTS,
+} from '@/theme';
 
-import { Text } from '../display/Text';
 import { IconButton } from './IconButton';
+import { Text } from '../display/Text';
 
 interface StepperProps {
   label: string;
   value: number;
   min?: number;
   max: number;
+  /** A typed value can lie outside `min` and `max`, so the form validates it. */
   onChange: (value: number) => void;
+  onFocus?: () => void;
 }
 
-/** A labeled row with a small count and buttons that change it by one. */
-export function Stepper({ label, value, min = 0, max, onChange }: StepperProps): ReactNode {
+/** A labeled count that is typed, or changed by one with two buttons. */
+export function Stepper({
+  label,
+  value,
+  min = 0,
+  max,
+  onChange,
+  onFocus,
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -33,15 +51,16 @@ export function Stepper({ label, value, min = 0, max, onChange }: StepperProps):
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <Text
-          variant="header"
-          align="center"
-          aria-live="polite"
+        <TextInput
+          aria-label={label}
+          value={String(value)}
+          onChangeText={(text) => onChange(text === '' ? 0 : (parseInteger(text) ?? value))}
+          onFocus={onFocus}
+          inputMode="numeric"
+          selectTextOnFocus
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.value}
-        >
-          {value}
-        </Text>
+        />
         <IconButton
           icon={Plus}
           size={20}
@@ -66,5 +85,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  value: { minWidth: SPACING.xxl },
+  value: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    padding: 0,
+    textAlign: 'center',
+    color: colors.onSurface,
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: TEXT_VARIANTS.header.fontSize,
+  },
 }));

@@ -4,9 +4,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/theme';
 
+import { Touchable } from './Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable } from './Touchable';
 
 export interface TextButtonProps {
   label: string;

@@ -5,11 +5,11 @@ import { addDays, getMonthStart, type LocalDate } from '@/domain/dates';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { useToday } from '@/stores/hooks';
 
+import { PickerField, type PickerAppearance } from './PickerField';
 import { MonthCalendar } from '../calendar/MonthCalendar';
 import { Chip, ChipRow } from '../controls/Chip';
 import { Icon } from '../display/Icon';
 import { Sheet } from '../overlays/Sheet';
-import { PickerField, type PickerAppearance } from './PickerField';
 
 interface DateSelection {
   value: LocalDate;

@@ -7,9 +7,9 @@ import * as limits from '@/domain/limits';
 import type { ValidationCode } from '@/domain/validation';
 import { SPACING } from '@/theme';
 
+import { FormScrollContext } from './FormScrollContext';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { FormScrollContext } from './FormScrollContext';
 
 export function ErrorMessage({ message }: { message: string }): ReactNode {
   const viewRef = useRef<View>(null);

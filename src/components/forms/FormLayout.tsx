@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../controls/Button';
-import { ButtonRow } from '../controls/ButtonRow';
-import { Footer } from '../layout/Footer';
 import { ErrorMessage } from './ErrorMessage';
 import { KeyboardLayout } from './KeyboardLayout';
 import type { FormSubmission } from './useFormSubmission';
+import { Button } from '../controls/Button';
+import { ButtonRow } from '../controls/ButtonRow';
+import { Footer } from '../layout/Footer';
 
 interface FormLayoutProps extends PropsWithChildren {
   title: string;

@@ -15,8 +15,8 @@ import {
 
 import { SPACING } from '@/theme';
 
-import { contentStyles } from '../layout/ScrollContent';
 import { FormScrollContext, type FormScroll, type ViewRef } from './FormScrollContext';
+import { contentStyles } from '../layout/ScrollContent';
 
 /** Keeps the field and its label visible above the error message. */
 const SPACE_ABOVE_ERROR = 160;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
-import { useFormField, type FormField } from './useFormField';
+import { useFormField } from './useFormField';
 
 interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
   TextFieldProps,
@@ -17,6 +17,13 @@ export function FormTextField<Input extends FieldValues, Output>({
   name,
   ...textFieldProps
 }: FormTextFieldProps<Input, Output>): ReactNode {
-  const { value, onChange, error } = useFormField(control, name) as FormField<string>;
-  return <TextField value={value} onChangeText={onChange} error={error} {...textFieldProps} />;
+  const { value, onChange, error } = useFormField(control, name);
+  return (
+    <TextField
+      value={value}
+      onChangeText={(text) => onChange(text as typeof value)}
+      error={error}
+      {...textFieldProps}
+    />
+  );
 }

@@ -2,8 +2,8 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StackLayout } from '../layout/StackLayout';
 import { FormScrollView } from './FormScrollView';
+import { StackLayout } from '../layout/StackLayout';
 
 interface KeyboardLayoutProps extends PropsWithChildren {
   title: string;

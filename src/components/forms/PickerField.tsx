@@ -6,11 +6,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ValidationCode } from '@/domain/validation';
 import { SPACING } from '@/theme';
 
+import { ValidationMessage } from './ErrorMessage';
+import { useFieldStyles } from './fieldStyles';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { ValidationMessage } from './ErrorMessage';
-import { useFieldStyles } from './fieldStyles';
 
 /** What every field that opens a sheet accepts. */
 export interface PickerAppearance {

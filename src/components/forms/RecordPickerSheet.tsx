@@ -8,13 +8,13 @@ import { hasSameName } from '@/domain/text';
 import { findValidationCode, optionalNameSchema } from '@/domain/validation';
 import { SPACING } from '@/theme';
 
+import { ErrorMessage } from './ErrorMessage';
+import { SearchField } from './SearchField';
 import { Caption } from '../display/Caption';
 import { IconTile } from '../display/IconTile';
 import { Divider } from '../layout/Divider';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from '../overlays/Sheet';
-import { ErrorMessage } from './ErrorMessage';
-import { SearchField } from './SearchField';
 
 interface RecordPickerSheetProps<Item> {
   title: string;

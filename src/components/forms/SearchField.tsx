@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
-import { IconButton } from '../controls/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { IconButton } from '../controls/IconButton';
 
 export function SearchField(props: TextFieldProps): ReactNode {
   const { t } = useTranslation();

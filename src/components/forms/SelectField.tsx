@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { PickerField, type PickerAppearance } from './PickerField';
 import type { SelectionProps } from '../controls/options';
 import { Icon } from '../display/Icon';
 import { OptionSheet } from '../overlays/OptionSheet';
-import { PickerField, type PickerAppearance } from './PickerField';
 
 interface SelectFieldProps<Value> extends SelectionProps<Value>, PickerAppearance {
   icon?: LucideIcon;

@@ -12,10 +12,10 @@ import {
 import type { ValidationCode } from '@/domain/validation';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS, useTheme } from '@/theme';
 
-import { Icon } from '../display/Icon';
-import { Text } from '../display/Text';
 import { ValidationMessage } from './ErrorMessage';
 import { useFieldStyles } from './fieldStyles';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,

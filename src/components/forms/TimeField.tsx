@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { MINUTES_PER_HOUR, toLocalTime, toMinuteOfDay, type LocalTime } from '@/domain/dates';
 import { useFormatters } from '@/i18n/FormattersContext';
 
+import { PickerField, type PickerAppearance } from './PickerField';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { OptionGrid } from '../controls/OptionGrid';
 import { Caption } from '../display/Caption';
 import { Icon } from '../display/Icon';
 import { Sheet } from '../overlays/Sheet';
-import { PickerField, type PickerAppearance } from './PickerField';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
 import { ScrollContent } from './ScrollContent';
 import { StackLayout } from './StackLayout';
+import { Button } from '../controls/Button';
 
 /** Replaces a detail screen whose record was deleted, for example on another phone. */
 export function DeletedRecordScreen({ title }: { title: string }): ReactNode {

@@ -2,11 +2,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../controls/Button';
-import { ButtonRow } from '../controls/ButtonRow';
 import { Footer } from './Footer';
 import { ScrollContent } from './ScrollContent';
 import { StackLayout } from './StackLayout';
+import { Button } from '../controls/Button';
+import { ButtonRow } from '../controls/ButtonRow';
 
 interface DetailLayoutProps extends PropsWithChildren {
   title: string;

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorName } from '@/theme';
 
+import { useRowActions } from './SwipeToDelete';
 import { Touchable } from '../controls/Touchable';
 import { Caption } from '../display/Caption';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { useRowActions } from './SwipeToDelete';
 
 interface ListRowProps {
   title: string;

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
-import { Button } from '../controls/Button';
-import { Text } from '../display/Text';
 import { Overlay } from './Overlay';
 import type { DialogOptions } from './OverlayContext';
+import { Button } from '../controls/Button';
+import { Text } from '../display/Text';
 
 interface DialogProps<Value> extends DialogOptions<Value> {
   onClose: (value: Value | undefined) => void;

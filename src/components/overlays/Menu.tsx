@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 
 import type { Tone } from '@/theme';
 
+import { Sheet } from './Sheet';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
 import { DividedRows } from '../lists/DividedRows';
 import { ListRow } from '../lists/ListRow';
-import { Sheet } from './Sheet';
 
 export interface MenuAction {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { SelectionProps } from '../controls/options';
-import { ListRow } from '../lists/ListRow';
-import { DividedRows } from '../lists/DividedRows';
 import { Sheet } from './Sheet';
+import type { SelectionProps } from '../controls/options';
+import { DividedRows } from '../lists/DividedRows';
+import { ListRow } from '../lists/ListRow';
 
 interface OptionSheetProps<Value> extends SelectionProps<Value> {
   onClose: () => void;

@@ -7,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
+import { Overlay } from './Overlay';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { useAnimatedFraction } from '../display/useAnimatedFraction';
-import { Overlay } from './Overlay';
 
 const SLIDE_DISTANCE = 120;
 
@@ -19,20 +19,20 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Fills the screen's height, for `children` that hold a virtualized list. */
   hasOwnScroll?: boolean;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet. Its content renders outside the navigator, so it cannot use navigation hooks. */
-export function Sheet({ title, onClose, hasOwnScroll = false, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
   return (
-    <Overlay label={title} position="flex-end" onDismiss={onClose}>
-      <SheetPanel title={title} onClose={onClose} hasOwnScroll={hasOwnScroll}>
-        {children}
-      </SheetPanel>
+    <Overlay label={props.title} position="flex-end" onDismiss={props.onClose}>
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
 
-function SheetPanel({ title, onClose, hasOwnScroll, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, hasOwnScroll, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -67,6 +67,7 @@ function SheetPanel({ title, onClose, hasOwnScroll, children }: SheetProps): Rea
           {children}
         </ScrollView>
       )}
+      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -86,5 +87,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.lg,
   },
   title: { flex: 1 },
+  footer: { paddingTop: SPACING.sm },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));

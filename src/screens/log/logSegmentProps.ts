@@ -1,0 +1,4 @@
+export interface LogSegmentProps {
+  query: string;
+  onClearQuery: () => void;
+}
