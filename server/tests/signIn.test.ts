@@ -54,12 +54,10 @@ describe('sign-in code', () => {
   it('gets 401 with a message when wrong', async ({ server }) => {
     const code = await server.receiveCode(EMAIL);
 
-    await server
-      .verifyCode(EMAIL, createWrongCode(code))
-      .expect(401, {
-        code: 'invalid_code',
-        message: 'The code is wrong, expired or already used.',
-      });
+    await server.verifyCode(EMAIL, createWrongCode(code)).expect(401, {
+      code: 'invalid_code',
+      message: 'The code is wrong, expired or already used.',
+    });
   });
 
   it('is valid after nine and a half minutes', async ({ server, database }) => {
