@@ -22,16 +22,21 @@ interface TimeSelection {
   onChange: (time: LocalTime) => void;
 }
 
+interface TimeFieldProps extends TimeSelection, PickerAppearance {
+  hasIcon?: boolean;
+}
+
 export function TimeField({
   value,
   onChange,
+  hasIcon = true,
   ...appearance
-}: TimeSelection & PickerAppearance): ReactNode {
+}: TimeFieldProps): ReactNode {
   const { formatTime } = useFormatters();
   return (
     <PickerField
       {...appearance}
-      leading={<Icon source={Clock} size={18} />}
+      leading={hasIcon && <Icon source={Clock} size={18} />}
       valueText={value && formatTime(value)}
       renderSheet={(closeSheet) => (
         <Sheet title={appearance.label} onClose={closeSheet}>

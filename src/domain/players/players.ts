@@ -24,6 +24,10 @@ export function listOtherPlayers(players: ReadonlyMap<string, Player>): Player[]
     .sort((first, second) => (getPlayerSearchText(first) < getPlayerSearchText(second) ? -1 : 1));
 }
 
+export function countOtherPlayers(players: ReadonlyMap<string, Player>): number {
+  return [...players.values()].filter((player) => !player.isMe).length;
+}
+
 /** Searches names and clubs. */
 export function searchPlayers(players: readonly Player[], query: string): readonly Player[] {
   return searchByName(players, query, getPlayerSearchText);

@@ -3,7 +3,15 @@ import type { Translation } from '../types';
 
 export const categories: Translation<typeof source> = {
   deleted: 'Gelöschte Übung',
+  title: 'Übungen',
+  builtInCount: '{{builtInCount}} vorgegeben',
+  customCount_one: '{{count}} eigene',
+  customCount_other: '{{count}} eigene',
+  new: 'Neue Übung',
+  renameTitle: 'Übung umbenennen',
+  namePlaceholder: 'Zum Beispiel Falkenberg',
   groups: {
+    custom: 'Deine Übungen',
     basics: 'Grundschläge',
     attack: 'Angriff',
     serveReceive: 'Aufschlag und Rückschlag',

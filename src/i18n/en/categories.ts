@@ -1,6 +1,14 @@
 export const categories = {
   deleted: 'Deleted activity',
+  title: 'Practice activities',
+  builtInCount: '{{builtInCount}} built in',
+  customCount_one: '{{count}} of your own',
+  customCount_other: '{{count}} of your own',
+  new: 'New activity',
+  renameTitle: 'Rename activity',
+  namePlaceholder: 'Such as Falkenberg drill',
   groups: {
+    custom: 'Your activities',
     basics: 'Basic strokes',
     attack: 'Attack',
     serveReceive: 'Serve and receive',

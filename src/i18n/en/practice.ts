@@ -1,1 +1,29 @@
-export const practice = { title: 'Practice' };
+export const practice = {
+  title: 'Practice',
+  startTime: 'Start',
+  endTime: 'End',
+  duration: 'Duration',
+  otherDuration: 'Other',
+  durationInMinutes: 'Duration in minutes',
+  minuteUnit: 'min',
+  locationPlaceholder: 'Hall or club',
+  form: {
+    newTitle: 'New practice',
+    editTitle: 'Edit practice',
+    repeatLast: 'Repeat last practice',
+    activities: 'What did you work on?',
+    showAll: 'Show all activities',
+    showFewer: 'Show fewer',
+    itemMinutes: 'Minutes per activity',
+    optional: 'Optional',
+    itemTotal: '{{enteredMin}} of {{durationMin}} min',
+    minutesOf: '{{name}}, minutes',
+    notesPlaceholder: 'What went well? What is next?',
+    saved: 'Practice saved',
+  },
+  longDuration: {
+    title: 'Did you practise for {{duration}}?',
+    message: 'That is more than 12 hours. Check the duration before you save.',
+    confirm: 'Save anyway',
+  },
+};

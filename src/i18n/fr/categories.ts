@@ -3,7 +3,15 @@ import type { Translation } from '../types';
 
 export const categories: Translation<typeof source> = {
   deleted: 'Exercice supprimé',
+  title: 'Exercices',
+  builtInCount: '{{builtInCount}} prédéfinis',
+  customCount_one: '{{count}} personnel',
+  customCount_other: '{{count}} personnels',
+  new: 'Nouvel exercice',
+  renameTitle: 'Renommer l’exercice',
+  namePlaceholder: 'Par exemple, Falkenberg',
   groups: {
+    custom: 'Vos exercices',
     basics: 'Coups de base',
     attack: 'Attaque',
     serveReceive: 'Service et remise',

@@ -3,7 +3,14 @@ import type { TranslationWithoutSingular } from '../types';
 
 export const categories: TranslationWithoutSingular<typeof source> = {
   deleted: '削除されたメニュー',
+  title: '練習メニュー',
+  builtInCount: '標準{{builtInCount}}件',
+  customCount_other: 'マイメニュー{{count}}件',
+  new: 'メニューを追加',
+  renameTitle: 'メニュー名を変更',
+  namePlaceholder: '例：ファルケンベリ',
   groups: {
+    custom: 'マイメニュー',
     basics: '基本打法',
     attack: '攻撃',
     serveReceive: 'サーブ・レシーブ',
