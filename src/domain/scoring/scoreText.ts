@@ -5,6 +5,8 @@ export type ParsedScoreText = { games: Game[] } | { invalidToken: string };
 
 /** Hyphens, dashes, the minus sign, and the long vowel mark that a Japanese keyboard types. */
 const DASH_PATTERN = /[\u2010-\u2015\u2212\u30fc]/g;
+/** Zero-width and direction marks, which come along with text copied from a chat. */
+const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const TOKEN_SEPARATOR_PATTERN = /[\s,;/|()[\]、。・]+/;
 const FULL_SCORE_PATTERN = /^(\d{1,2})[-:](\d{1,2})$/;
 const SHORTHAND_PATTERN = /^([-+]?)(\d{1,2})$/;
@@ -14,9 +16,12 @@ function splitTokens(text: string): string[] {
     text
       .normalize('NFKC')
       .replace(DASH_PATTERN, '-')
+      .replace(INVISIBLE_PATTERN, '')
       .replace(/\s+/g, ' ')
       .replace(/\. ?$/, '')
-      .replace(/ ?: ?/g, ':')
+      .replace(/ ?[:対] ?/g, ':')
+      // A lone slash joins two scores, as French players write 11/8. Otherwise it separates games.
+      .replace(/(^|[ ,;(])(\d+)\/(\d+)(?=$|[ ,;)])/g, '$1$2:$3')
       // A minus followed by a space joins two scores; one attached only to a number is shorthand.
       .replace(/(\d) ?- (?=\d)/g, '$1-')
       .split(TOKEN_SEPARATOR_PATTERN)
