@@ -1,18 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, openTab, pressButton, selectOption } from '../support/interactions';
-import { enterWithKeypad, pickDoublesPlayer, pressScoreKeys } from '../support/matchForm';
-import { buildPlayer } from '../support/records';
-import { renderApp, type RenderedApp } from '../support/renderApp';
-
-async function startSingles(): Promise<RenderedApp> {
-  const app = await renderApp({
-    Player: [buildPlayer({ name: 'Jonas Weber' }), buildPlayer({ name: 'Yui Sato' })],
-  });
-  await pressButton('Add match');
-  await selectOption('Jonas Weber');
-  return app;
-}
+import {
+  enterWithKeypad,
+  pickDoublesPlayer,
+  pressScoreKeys,
+  startSingles,
+} from '../support/matchForm';
 
 async function typeEachDigit(label: string, digits: string): Promise<void> {
   fireEvent(screen.getByLabelText(label), 'focus');

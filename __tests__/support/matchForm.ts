@@ -1,6 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, pressButton, selectOption } from './interactions';
+import { buildPlayer } from './records';
+import { renderApp, type RenderedApp } from './renderApp';
+
+/** Opens a new match in a journal that has the players Jonas Weber, Lena Koch and Yui Sato. */
+export async function startMatch(): Promise<RenderedApp> {
+  const app = await renderApp({
+    Player: ['Jonas Weber', 'Lena Koch', 'Yui Sato'].map((name) => buildPlayer({ name })),
+  });
+  await pressButton('Add match');
+  return app;
+}
+
+export async function startSingles(): Promise<RenderedApp> {
+  const app = await startMatch();
+  await selectOption('Jonas Weber');
+  return app;
+}
+
+export async function chooseScoreOption(name: string): Promise<void> {
+  await pressButton('More options');
+  await pressButton(name);
+}
 
 export async function focusGame(gameNumber: number): Promise<void> {
   fireEvent(screen.getByLabelText(`Game ${gameNumber}, your points`), 'focus');
