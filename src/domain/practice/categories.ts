@@ -4,7 +4,6 @@ import { findValidationCode, requiredNameSchema, type ValidationCode } from '../
 import {
   BUILT_IN_CATEGORY_KEYS,
   CATEGORY_KEYS_BY_GROUP,
-  isBuiltInCategoryKey,
   type BuiltInCategoryKey,
   type CategoryGroup,
 } from './builtInCategories';
@@ -16,6 +15,8 @@ export interface CategorySection {
   group: CategoryGroup | 'custom';
   keys: string[];
 }
+
+const BUILT_IN_GROUPS = Object.keys(CATEGORY_KEYS_BY_GROUP) as CategoryGroup[];
 
 /** Suggested until the user's own practices replace them. */
 const DEFAULT_SUGGESTED_KEYS: readonly BuiltInCategoryKey[] = [
@@ -33,17 +34,21 @@ export function createCustomCategory(id: string, name: string): Unsaved<Category
   return { id, key: id, labelKey: '', custom: true, name };
 }
 
-/** Sorted by name, archived categories included. */
-export function listCustomCategories(categories: Categories): Category[] {
+/** The custom categories by name, the archived ones after the others, and then the built-in ones. */
+export function listCategoryKeys(categories: Categories): string[] {
   const getSortKey = ({ name = '' }: Category): string => normalizeSearchText(name);
-  return [...categories.values()].sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  const customCategories = [...categories.values()].sort(
+    (first, second) =>
+      Number(first.archived ?? false) - Number(second.archived ?? false) ||
+      (getSortKey(first) < getSortKey(second) ? -1 : 1),
   );
+  return [...customCategories.map(({ key }) => key), ...BUILT_IN_CATEGORY_KEYS];
 }
 
-/** Archived categories included. */
-export function listCategoryKeys(categories: Categories): string[] {
-  return [...listCustomCategories(categories).map(({ key }) => key), ...BUILT_IN_CATEGORY_KEYS];
+export function getCategoryGroup(key: string): CategorySection['group'] {
+  const hasKey = (group: CategoryGroup): boolean =>
+    CATEGORY_KEYS_BY_GROUP[group].some((groupKey) => groupKey === key);
+  return BUILT_IN_GROUPS.find(hasKey) ?? 'custom';
 }
 
 export function countPracticesByCategory(practices: readonly Practice[]): Map<string, number> {
@@ -79,17 +84,9 @@ export function listCategoryChoices(
 
 /** Keeps the order of `keys` within each group, and omits empty groups. */
 export function groupCategoryKeys(keys: readonly string[]): CategorySection[] {
-  const builtInSections = Object.entries<readonly string[]>(CATEGORY_KEYS_BY_GROUP).map(
-    ([group, groupKeys]) => ({
-      group: group as CategoryGroup,
-      keys: keys.filter((key) => groupKeys.includes(key)),
-    }),
-  );
-  const customSection: CategorySection = {
-    group: 'custom',
-    keys: keys.filter((key) => !isBuiltInCategoryKey(key)),
-  };
-  return [customSection, ...builtInSections].filter((section) => section.keys.length > 0);
+  return (['custom', ...BUILT_IN_GROUPS] as const)
+    .map((group) => ({ group, keys: keys.filter((key) => getCategoryGroup(key) === group) }))
+    .filter((section) => section.keys.length > 0);
 }
 
 export function findCategoryNameError(

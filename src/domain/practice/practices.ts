@@ -1,6 +1,6 @@
 import type { LocalDate } from '../dates';
 import type { Practice, Unsaved } from '../records';
-import { normalizeSearchText } from '../text';
+import { listDistinctTexts } from '../suggestions';
 import type { PracticeValues } from './practiceValidation';
 
 /** Bounds the search for suggestions, so that opening a form costs the same in any journal. */
@@ -43,21 +43,5 @@ export function findLastPractice(
 
 /** Distinct locations in their latest spelling. `records` must be sorted newest first. */
 export function listRecentLocations(records: readonly { location?: string }[]): string[] {
-  const locationsBySearchText = new Map<string, string>();
-  for (const { location = '' } of records.slice(0, RECENT_PRACTICE_COUNT)) {
-    const searchText = normalizeSearchText(location);
-    if (searchText !== '' && !locationsBySearchText.has(searchText)) {
-      locationsBySearchText.set(searchText, location);
-    }
-  }
-  return [...locationsBySearchText.values()];
-}
-
-/** The locations that complete `text`, or the other ones once `text` is one of `locations`. */
-export function suggestLocations(locations: readonly string[], text: string): string[] {
-  if (locations.includes(text)) {
-    return locations.filter((location) => location !== text);
-  }
-  const searchText = normalizeSearchText(text);
-  return locations.filter((location) => normalizeSearchText(location).includes(searchText));
+  return listDistinctTexts(records.slice(0, RECENT_PRACTICE_COUNT).map(({ location }) => location));
 }

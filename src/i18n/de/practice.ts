@@ -29,4 +29,21 @@ export const practice: Translation<typeof source> = {
     message: 'Das sind mehr als 12 Stunden. Prüfe die Dauer vor dem Speichern.',
     confirm: 'Trotzdem speichern',
   },
+  detail: {
+    activities: 'Übungen',
+    from: 'Ab {{start}}',
+    until: 'Bis {{end}}',
+    share: 'Anteil am Training',
+  },
+  empty: {
+    title: 'Noch kein Training',
+    message: 'Trage Dauer und Übungen ein, Rallybook zählt deine Stunden zusammen.',
+    action: 'Erstes Training eintragen',
+  },
+  deletion: {
+    title: 'Dieses Training löschen?',
+    message:
+      'Es zählt dann nicht mehr für deine Stunden und Ziele. Das lässt sich nicht rückgängig machen.',
+    done: 'Training gelöscht',
+  },
 };

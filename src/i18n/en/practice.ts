@@ -26,4 +26,20 @@ export const practice = {
     message: 'That is more than 12 hours. Check the duration before you save.',
     confirm: 'Save anyway',
   },
+  detail: {
+    activities: 'Activities',
+    from: 'From {{start}}',
+    until: 'Until {{end}}',
+    share: 'Share of the practice',
+  },
+  empty: {
+    title: 'No practice yet',
+    message: 'Note how long you played and what you worked on, and your hours add up.',
+    action: 'Log your first practice',
+  },
+  deletion: {
+    title: 'Delete this practice?',
+    message: 'It will no longer count in your hours and goals. This cannot be undone.',
+    done: 'Practice deleted',
+  },
 };

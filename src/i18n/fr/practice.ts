@@ -29,4 +29,21 @@ export const practice: Translation<typeof source> = {
     message: 'C’est plus de 12 heures. Vérifiez la durée avant d’enregistrer.',
     confirm: 'Enregistrer quand même',
   },
+  detail: {
+    activities: 'Exercices',
+    from: 'À partir de {{start}}',
+    until: 'Jusqu’à {{end}}',
+    share: 'Part de la séance',
+  },
+  empty: {
+    title: 'Pas encore de séance',
+    message: 'Notez la durée et les exercices, Rallybook additionne vos heures.',
+    action: 'Noter votre première séance',
+  },
+  deletion: {
+    title: 'Supprimer cette séance ?',
+    message:
+      'Elle ne comptera plus dans vos heures ni dans vos objectifs. Cette action est définitive.',
+    done: 'Séance supprimée',
+  },
 };

@@ -9,7 +9,28 @@ export const categories: TranslationWithoutSingular<typeof source> = {
   new: 'メニューを追加',
   renameTitle: 'メニュー名を変更',
   namePlaceholder: '例：ファルケンベリ',
+  introduction: '一覧にないメニューは自分で追加できます。追加すると、練習の記録で選べます。',
+  practiceCount_other: '練習{{count, number}}回',
+  unused: '未使用',
+  rename: '名前を変更',
+  archive: {
+    label: 'アーカイブ',
+    description: '候補から外します。過去の記録には残ります。',
+    done: 'メニューをアーカイブしました',
+  },
+  restore: {
+    label: '元に戻す',
+    description: '練習の記録で再び選べるようにします。',
+    done: 'メニューを元に戻しました',
+  },
+  changeFailed: '保存できませんでした。内容は変更されていません。',
+  deletion: {
+    title: '「{{name}}」を削除しますか？',
+    message: 'このメニューを使った練習はありません。この操作は取り消せません。',
+    done: 'メニューを削除しました',
+  },
   groups: {
+    archived: 'アーカイブ済み',
     custom: 'マイメニュー',
     basics: '基本打法',
     attack: '攻撃',

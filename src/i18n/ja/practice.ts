@@ -29,4 +29,20 @@ export const practice: TranslationWithoutSingular<typeof source> = {
     message: '12時間を超えています。保存する前に確認してください。',
     confirm: 'このまま保存',
   },
+  detail: {
+    activities: '練習メニュー',
+    from: '{{start}}から',
+    until: '{{end}}まで',
+    share: '練習時間に占める割合',
+  },
+  empty: {
+    title: '練習の記録はまだありません',
+    message: '時間とメニューを記録すると、練習量が自動で集計されます。',
+    action: '最初の練習を記録',
+  },
+  deletion: {
+    title: 'この練習を削除しますか？',
+    message: '練習時間や目標の集計から外れます。この操作は取り消せません。',
+    done: '練習を削除しました',
+  },
 };
