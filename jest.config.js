@@ -6,6 +6,7 @@ const ESM_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'color',
+  'd3-',
   'lucide-react-native',
   'standard-navigation',
   'uuid',

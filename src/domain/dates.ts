@@ -15,6 +15,7 @@ export interface DateRange {
 
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 /** The most weeks that a month spans. A constant row count keeps the grid's height stable. */
 const GRID_WEEK_COUNT = 6;
 

@@ -62,3 +62,12 @@ export const notesSchema = optionalTextSchema
 export function findValidationCode(schema: Joi.Schema, value: unknown): ValidationCode | undefined {
   return schema.validate(value).error?.message as ValidationCode | undefined;
 }
+
+/** For a date that must not be before the date in the sibling field `startFieldName`. */
+export function createEndDateSchema(startFieldName: string): Joi.StringSchema {
+  return Joi.string()
+    .custom((endDate: string, helpers) =>
+      endDate < helpers.state.ancestors[0][startFieldName] ? helpers.error('date.min') : endDate,
+    )
+    .messages(defineMessages({ 'date.min': 'endDateBeforeStart' }));
+}

@@ -5,6 +5,10 @@ import { NewerSchemaError, openDatabase, type Database } from '@/storage/databas
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createJournalStore, type JournalStore } from './journalStore';
+import {
+  createNotificationPermissionStore,
+  type NotificationPermissionStore,
+} from './notificationPermissionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 /** These load without the database, so that its failure is shown in the user's language. */
@@ -17,6 +21,7 @@ export interface Stores extends PreferenceStores {
   database: Database;
   journal: JournalStore;
   drafts: DraftStore;
+  notificationPermission: NotificationPermissionStore;
 }
 
 export interface LoadResult {
@@ -43,7 +48,8 @@ async function createStores(
   const database = await openDatabase(await services.openSqlConnection());
   const journal = await createJournalStore(database);
   const drafts = await createDraftStore(services.keyValueStorage);
-  return { ...preferenceStores, database, journal, drafts };
+  const notificationPermission = createNotificationPermissionStore(services.notifications);
+  return { ...preferenceStores, database, journal, drafts, notificationPermission };
 }
 
 export async function loadStores(

@@ -15,21 +15,13 @@ export interface Deletion {
   onConfirm?: () => void;
 }
 
-/** Returns a function that asks for confirmation, writes the deletion and reports the outcome. */
-export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
+/** Returns a function that writes a deletion which the user confirmed, and reports the outcome. */
+export function useDeletion(): (deletion: Omit<Deletion, 'title' | 'message'>) => Promise<void> {
   const { t } = useTranslation();
-  const { showDialog, showSnackbar } = useOverlays();
+  const { showSnackbar } = useOverlays();
   const saveEdits = useSaveEdits();
 
-  return async ({ title, message, deletedMessage, edits, onConfirm }) => {
-    const isConfirmed = await showDialog({
-      title,
-      message,
-      actions: [{ value: true, label: t('common.delete'), variant: 'destructive' }],
-    });
-    if (!isConfirmed) {
-      return;
-    }
+  return async ({ deletedMessage, edits, onConfirm }) => {
     onConfirm?.();
     try {
       await saveEdits(edits);
@@ -37,6 +29,24 @@ export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
     } catch (error) {
       console.error('Failed to write a deletion', error);
       showSnackbar(t('common.deleteFailed'));
+    }
+  };
+}
+
+/** Returns a function that asks for confirmation, writes the deletion and reports the outcome. */
+export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
+  const { t } = useTranslation();
+  const { showDialog } = useOverlays();
+  const writeDeletion = useDeletion();
+
+  return async ({ title, message, ...deletion }) => {
+    const isConfirmed = await showDialog({
+      title,
+      message,
+      actions: [{ value: true, label: t('common.delete'), variant: 'destructive' }],
+    });
+    if (isConfirmed) {
+      await writeDeletion(deletion);
     }
   };
 }
