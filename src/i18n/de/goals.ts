@@ -1,4 +1,91 @@
 import type { goals as source } from '../en/goals';
 import type { Translation } from '../types';
 
-export const goals: Translation<typeof source> = {};
+export const goals: Translation<typeof source> = {
+  title: 'Ziele',
+  add: 'Neues Ziel',
+  seeAll: 'Alle Ziele anzeigen',
+  noneActive: 'Kein aktives Ziel',
+  activeCount_one: '{{count}} aktiv',
+  activeCount_other: '{{count}} aktiv',
+  status: { active: 'Aktiv', achieved: 'Erreicht', missed: 'Verpasst' },
+  notStarted: 'Geplant',
+  daysLeft_one: 'Noch {{count}} Tag',
+  daysLeft_other: 'Noch {{count}} Tage',
+  fraction: '{{amount, number}} / {{target, number}}',
+  metrics: {
+    matches: 'Spiele',
+    wins: 'Siege',
+    officialMatches: 'Wettkämpfe',
+    practiceSessions: 'Trainingseinheiten',
+    practiceHours: 'Trainingsstunden',
+  },
+  currentTitle: {
+    week: '{{metric}} diese Woche',
+    month: '{{metric}} diesen Monat',
+    year: '{{metric}} dieses Jahr',
+  },
+  amount: {
+    matches_one: '{{count}} Spiel',
+    matches_other: '{{count}} Spiele',
+    wins_one: '{{count}} Sieg',
+    wins_other: '{{count}} Siege',
+    officialMatches_one: '{{count}} Wettkampf',
+    officialMatches_other: '{{count}} Wettkämpfe',
+    practiceSessions_one: '{{count}} Einheit',
+    practiceSessions_other: '{{count}} Einheiten',
+  },
+  invitation: { title: 'Ziel setzen', message: 'Spiele, Siege oder Trainingszeit' },
+  empty: {
+    title: 'Nimm dir etwas vor',
+    message: 'Setze dir ein Ziel. Jedes Spiel und jedes Training, das du einträgst, zählt mit.',
+  },
+  detail: {
+    title: 'Ziel',
+    onTrack: 'Auf Kurs',
+    behindPace: 'Im Rückstand',
+    remaining: 'Bis zum Ziel',
+    timeLeft: 'Restzeit',
+    dayCount_one: '{{count}} Tag',
+    dayCount_other: '{{count}} Tage',
+    pace: {
+      daily: 'Du brauchst {{amount}} pro Tag.',
+      weekly: 'Du brauchst {{amount}} pro Woche.',
+      interval: 'Du brauchst {{amount}} alle {{dayCount}} Tage.',
+    },
+    shortfall: 'Um {{amount}} verpasst.',
+  },
+  celebration: {
+    title: 'Geschafft!',
+    onLastDay: 'Erreicht am {{date}}, dem allerletzten Tag.',
+    early_one: 'Erreicht am {{date}}, {{count}} Tag vor Schluss.',
+    early_other: 'Erreicht am {{date}}, {{count}} Tage vor Schluss.',
+  },
+  chart: {
+    title: 'Verlauf',
+    evenPace: 'Soll',
+    summary: '{{amount}} seit dem {{date}}, Ziel: {{target}}',
+  },
+  repetition: {
+    action: 'Für {{period}} wiederholen',
+    existing: 'Für {{period}} erneut gesetzt',
+    failed: 'Speichern fehlgeschlagen. Prüfe den freien Speicher und versuche es noch einmal.',
+  },
+  form: {
+    newTitle: 'Neues Ziel',
+    editTitle: 'Ziel ändern',
+    metric: 'Was zählt?',
+    period: 'Zeitraum',
+    periods: { week: 'Woche', month: 'Monat', year: 'Jahr', custom: 'Frei' },
+    start: 'Erster Tag',
+    end: 'Letzter Tag',
+    target: 'Zielwert',
+    previousAmount: 'Zum Vergleich, {{period}}: {{amount}}',
+    saved: 'Ziel gespeichert',
+  },
+  deletion: {
+    title: 'Dieses Ziel löschen?',
+    message: 'Deine Spiele und Trainings bleiben in deinem Tagebuch.',
+    done: 'Ziel gelöscht',
+  },
+};

@@ -1,4 +1,91 @@
 import type { goals as source } from '../en/goals';
 import type { Translation } from '../types';
 
-export const goals: Translation<typeof source> = {};
+export const goals: Translation<typeof source> = {
+  title: 'Objectifs',
+  add: 'Ajouter un objectif',
+  seeAll: 'Voir tous les objectifs',
+  noneActive: 'Aucun objectif en cours',
+  activeCount_one: '{{count}} en cours',
+  activeCount_other: '{{count}} en cours',
+  status: { active: 'En cours', achieved: 'Atteint', missed: 'Manqué' },
+  notStarted: 'À venir',
+  daysLeft_one: '{{count}} jour restant',
+  daysLeft_other: '{{count}} jours restants',
+  fraction: '{{amount, number}} / {{target, number}}',
+  metrics: {
+    matches: 'Matchs',
+    wins: 'Victoires',
+    officialMatches: 'Matchs officiels',
+    practiceSessions: 'Séances',
+    practiceHours: 'Heures d’entraînement',
+  },
+  currentTitle: {
+    week: '{{metric}} de la semaine',
+    month: '{{metric}} du mois',
+    year: '{{metric}} de l’année',
+  },
+  amount: {
+    matches_one: '{{count}} match',
+    matches_other: '{{count}} matchs',
+    wins_one: '{{count}} victoire',
+    wins_other: '{{count}} victoires',
+    officialMatches_one: '{{count}} match',
+    officialMatches_other: '{{count}} matchs',
+    practiceSessions_one: '{{count}} séance',
+    practiceSessions_other: '{{count}} séances',
+  },
+  invitation: { title: 'Fixer un objectif', message: 'Matchs, victoires ou entraînement' },
+  empty: {
+    title: 'Donnez-vous un cap',
+    message: 'Fixez un objectif : chaque match ou séance que vous notez vous en rapproche.',
+  },
+  detail: {
+    title: 'Objectif',
+    onTrack: 'En bonne voie',
+    behindPace: 'En retard',
+    remaining: 'Encore',
+    timeLeft: 'Temps restant',
+    dayCount_one: '{{count}} jour',
+    dayCount_other: '{{count}} jours',
+    pace: {
+      daily: 'Avec {{amount}} par jour, vous y êtes.',
+      weekly: 'Avec {{amount}} par semaine, vous y êtes.',
+      interval: 'Avec {{amount}} tous les {{dayCount}} jours, vous y êtes.',
+    },
+    shortfall: 'Il vous a manqué {{amount}}.',
+  },
+  celebration: {
+    title: 'Bravo, c’est fait !',
+    onLastDay: 'Atteint le {{date}}, le tout dernier jour.',
+    early_one: 'Atteint le {{date}}, avec {{count}} jour d’avance.',
+    early_other: 'Atteint le {{date}}, avec {{count}} jours d’avance.',
+  },
+  chart: {
+    title: 'Progression',
+    evenPace: 'Rythme régulier',
+    summary: '{{amount}} depuis le {{date}}, pour un objectif de {{target}}',
+  },
+  repetition: {
+    action: 'Reconduire : {{period}}',
+    existing: 'Reconduit : {{period}}',
+    failed: 'Enregistrement impossible. Vérifiez l’espace libre et réessayez.',
+  },
+  form: {
+    newTitle: 'Nouvel objectif',
+    editTitle: 'Modifier l’objectif',
+    metric: 'Type d’objectif',
+    period: 'Période',
+    periods: { week: 'Semaine', month: 'Mois', year: 'Année', custom: 'Libre' },
+    start: 'Premier jour',
+    end: 'Dernier jour',
+    target: 'Nombre à atteindre',
+    previousAmount: 'Pour comparer, {{period}} : {{amount}}',
+    saved: 'Objectif enregistré',
+  },
+  deletion: {
+    title: 'Supprimer cet objectif ?',
+    message: 'Vos matchs et vos séances restent dans votre journal.',
+    done: 'Objectif supprimé',
+  },
+};
