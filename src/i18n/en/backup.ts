@@ -1,9 +1,121 @@
 export const backup = {
   title: 'Export and restore',
+  systemBackupNote:
+    'Your phone’s own backup (iCloud or Google) leaves your journal out. Sync or an export is your backup.',
   export: {
+    title: 'Export',
     last: 'Last export: {{date}}',
     never: 'No export yet',
+    description: 'Save your whole journal as one file, to keep it safe or move to a new phone.',
+    action: 'Export journal',
+    progress: 'Preparing the file',
     failedTitle: 'Could not export',
     failedMessage: 'Your journal is unchanged. Check your free storage and try again.',
+    oversizedTitle: 'Too large to restore',
+    oversizedMessage:
+      'The file will hold your whole journal, but Rallybook cannot restore it: the limit is {{MAX_BACKUP_MEGABYTES}} MB and {{MAX_BACKUP_RECORD_COUNT, number}} entries.',
+    oversizedAction: 'Export anyway',
+  },
+  restore: {
+    title: 'Restore',
+    subtitle: 'Nothing gets deleted',
+    description: 'Merge an exported file into this journal. You see what will change first.',
+    emptyTitle: 'Bring your journal back',
+    emptyMessage:
+      'Choose the file that you exported from Rallybook. Its name starts with “rallybook”.',
+    chooseFile: 'Choose a file',
+    checking: 'Checking the file',
+    action_one: 'Restore {{count, number}} entry',
+    action_other: 'Restore {{count, number}} entries',
+    progress: 'Restoring',
+    done_one: '{{count, number}} entry restored',
+    done_other: '{{count, number}} entries restored',
+    failed: 'Could not restore. Nothing was changed. Check your free storage and try again.',
+    nothingChanged: 'Nothing in your journal was changed.',
+  },
+  preview: {
+    title: 'Restore this file?',
+    upToDateTitle: 'Nothing to restore',
+    exportedOn: 'Exported on {{date}}',
+    added_one: 'Adds {{count, number}} entry',
+    added_other: 'Adds {{count, number}} entries',
+    updated_one: 'Updates {{count, number}} entry',
+    updated_other: 'Updates {{count, number}} entries',
+    deleted_one: 'Bring back {{count, number}} deleted entry',
+    deleted_other: 'Bring back {{count, number}} deleted entries',
+    unchanged_one: 'Skips {{count, number}} entry',
+    unchanged_other: 'Skips {{count, number}} entries',
+    unchangedReason: 'This phone has the same or a newer version.',
+  },
+  counts: {
+    Match_one: '{{count, number}} match',
+    Match_other: '{{count, number}} matches',
+    Practice_one: '{{count, number}} practice',
+    Practice_other: '{{count, number}} practices',
+    Player_one: '{{count, number}} player',
+    Player_other: '{{count, number}} players',
+    Tournament_one: '{{count, number}} tournament',
+    Tournament_other: '{{count, number}} tournaments',
+    PlannedEvent_one: '{{count, number}} planned event',
+    PlannedEvent_other: '{{count, number}} planned events',
+    Goal_one: '{{count, number}} goal',
+    Goal_other: '{{count, number}} goals',
+    Category_one: '{{count, number}} activity',
+    Category_other: '{{count, number}} activities',
+    OwnProfile: 'your profile',
+  },
+  recordTypes: {
+    Match: 'Match',
+    TeamMatch: 'Team match',
+    Practice: 'Practice',
+    Player: 'Player',
+    Tournament: 'Tournament',
+    PlannedEvent: 'Planned event',
+    Goal: 'Goal',
+    Category: 'Activity',
+  },
+  entryNumber: 'Entry {{number}}',
+  failures: {
+    unreadable: {
+      title: 'Could not read the file',
+      message:
+        'Check that it is a Rallybook export. If it is in a cloud drive, download it to this phone first.',
+    },
+    tooLarge: {
+      title: 'The file is too large',
+      message: 'Rallybook restores files of up to {{MAX_BACKUP_MEGABYTES}} MB.',
+    },
+    tooManyRecords: {
+      title: 'Too many entries',
+      message: 'Rallybook restores files with up to {{MAX_BACKUP_RECORD_COUNT, number}} entries.',
+    },
+    empty: {
+      title: 'The file is empty',
+      message: 'It holds no entries. Choose another export.',
+    },
+    foreign: {
+      title: 'Not a Rallybook export',
+      message:
+        'Choose the file as Rallybook saved it (JSON in UTF-8). Its name starts with “rallybook”.',
+    },
+    damaged: {
+      title: 'The file is damaged',
+      message: 'It was cut off or altered. Copy it to this phone again, or make a new export.',
+    },
+    newer: {
+      title: 'Please update Rallybook',
+      message: 'A newer version of the app made this file. Update the app, then try again.',
+    },
+    invalidEntry: {
+      title: 'The file has a faulty entry',
+    },
+  },
+  entryErrors: {
+    missingField: 'The field “{{field}}” is missing.',
+    invalidField: 'The field “{{field}}” has a value that is not allowed.',
+    textTooLong: 'The field “{{field}}” has more than {{limit, number}} characters.',
+    aboveLimit: 'The field “{{field}}” is over its limit of {{limit, number}}.',
+    recordTooLarge:
+      'It is larger than {{MAX_RECORD_KILOBYTES}} KB, or nested more than {{MAX_RECORD_DEPTH}} levels deep.',
   },
 };

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/components/overlays/OverlayContext';
+import { countRecords } from '@/domain/journal';
 import { useServices } from '@/services/ServicesContext';
+import {
+  exceedsRestoreLimits,
+  MAX_BACKUP_MEGABYTES,
+  MAX_BACKUP_RECORD_COUNT,
+} from '@/storage/backup/backupFormat';
 import { serializeJournal } from '@/storage/backup/serializeJournal';
 import { useToday, useUpdateSettings } from '@/stores/hooks';
 import { useStores } from '@/stores/stores';
@@ -24,8 +30,23 @@ export function useJournalExport(): JournalExport {
   const today = useToday();
   const [progress, setProgress] = useState<number>();
 
+  function confirmOversizedExport(): Promise<true | undefined> {
+    return showDialog({
+      title: t('backup.export.oversizedTitle'),
+      message: t('backup.export.oversizedMessage', {
+        MAX_BACKUP_MEGABYTES,
+        MAX_BACKUP_RECORD_COUNT,
+      }),
+      actions: [{ value: true, label: t('backup.export.oversizedAction') }],
+    });
+  }
+
   async function shareJournal(): Promise<boolean> {
-    const json = await serializeJournal(journalStore.getState().journal, Date.now(), setProgress);
+    const { journal } = journalStore.getState();
+    const json = await serializeJournal(journal, Date.now(), setProgress);
+    if (exceedsRestoreLimits(json, countRecords(journal)) && !(await confirmOversizedExport())) {
+      return false;
+    }
     const isShared = await files.shareJson(`rallybook-${today}.json`, json);
     if (isShared) {
       updateSettings({ lastExportDate: today });
