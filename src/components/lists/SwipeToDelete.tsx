@@ -1,5 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { createContext, use, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -29,6 +36,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
   const rowActions: RowActions = {
     accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
     onAccessibilityAction: () => onDelete(),
@@ -40,6 +48,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       overshootRight={false}
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onDelete();
@@ -53,7 +63,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         </View>
       )}
     >
-      <RowActionsContext value={rowActions}>{children}</RowActionsContext>
+      <View collapsable={false} style={isSwiped && styles.swipedContent}>
+        <RowActionsContext value={rowActions}>{children}</RowActionsContext>
+      </View>
     </Swipeable>
   );
 }
@@ -62,6 +74,8 @@ const useStyles = createThemedStyles((colors) => ({
   // Extends over the card's padding, so that the action reaches the card's edge.
   container: { marginHorizontal: -SPACING.lg },
   row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
+  // Releasing a swipe must not also press the row.
+  swipedContent: { pointerEvents: 'none' },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

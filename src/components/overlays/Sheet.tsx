@@ -60,6 +60,7 @@ function SheetPanel({ title, onClose, hasOwnScroll, footer, children }: SheetPro
         children
       ) : (
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

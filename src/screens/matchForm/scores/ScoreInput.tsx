@@ -49,7 +49,7 @@ export function ScoreInput({
       submitBehavior="submit"
       autoCorrect={false}
       autoComplete="off"
-      selectTextOnFocus
+      selectTextOnFocus={inputProps.value !== ''}
       contextMenuHidden
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={[
