@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
@@ -83,10 +84,15 @@ export interface Files {
   deleteTemporaryFiles(): Promise<void>;
 }
 
-/** Device capabilities. Each entry point passes its own implementations to `App`. */
-export interface Services {
-  appVersion: string;
+export interface HttpSettings {
   apiBaseUrl: string;
+  /** The transport of every request. Defaults to the platform's own. */
+  httpAdapter?: AxiosAdapter;
+}
+
+/** Device capabilities. Each entry point passes its own implementations to `App`. */
+export interface Services extends HttpSettings {
+  appVersion: string;
   openSqlConnection(): Promise<SqlConnection>;
   keyValueStorage: KeyValueStorage;
   tokenStorage: TokenStorage;

@@ -3,18 +3,16 @@ import type { StoreApi } from 'zustand';
 import type { LocalDate } from '@/domain/dates';
 import type { LanguageSetting } from '@/i18n/languages';
 import type { KeyValueStorage } from '@/services/types';
+import type { SyncSettings } from '@/sync/types';
 
 import { createPersistedStore } from './createPersistedStore';
 
-export interface Settings {
+export interface Settings extends SyncSettings {
   language: LanguageSetting;
   colorScheme: 'system' | 'light' | 'dark';
   /** Null means that new events have no reminder. */
   defaultReminderOffsetMin: number | null;
   lastExportDate?: LocalDate;
-  syncEnabled: boolean;
-  userSubject?: string;
-  lastSyncAt?: string;
 }
 
 export type SettingsStore = StoreApi<Settings>;

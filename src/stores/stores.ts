@@ -1,6 +1,7 @@
 import { createRequiredContext } from '@/services/createRequiredContext';
 import type { Services } from '@/services/types';
 import { NewerSchemaError, openDatabase, type Database } from '@/storage/database';
+import { createSyncClient, type SyncClient } from '@/sync/syncClient';
 
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createDraftStore, type DraftStore } from './draftStore';
@@ -22,6 +23,7 @@ export interface Stores extends PreferenceStores {
   journal: JournalStore;
   drafts: DraftStore;
   notificationPermission: NotificationPermissionStore;
+  sync: SyncClient;
 }
 
 export interface LoadResult {
@@ -49,7 +51,9 @@ async function createStores(
   const journal = await createJournalStore(database);
   const drafts = await createDraftStore(services.keyValueStorage);
   const notificationPermission = createNotificationPermissionStore(services.notifications);
-  return { ...preferenceStores, database, journal, drafts, notificationPermission };
+  const { settings } = preferenceStores;
+  const sync = createSyncClient({ services, database, settings, journal });
+  return { ...preferenceStores, database, journal, drafts, notificationPermission, sync };
 }
 
 export async function loadStores(
