@@ -1,13 +1,25 @@
-import type { Services } from '@/services/types';
+import type { HttpSettings, Services } from '@/services/types';
 
+import { createFakeServer } from './fakeServer';
 import { createManualConnectivity } from '../standIns/manualConnectivity';
 
+/** `?server=fake` selects the fake server, and `?server=<address>` another real one. */
+const serverAddress = new URLSearchParams(location.search).get('server') ?? 'http://localhost:3000';
+
+export const fakeServer = serverAddress === 'fake' ? createFakeServer() : undefined;
+
 const connectivity = createManualConnectivity();
-for (const eventName of ['online', 'offline']) {
-  window.addEventListener(eventName, () => connectivity.setConnected(navigator.onLine));
+
+function updateConnectivity(): void {
+  connectivity.setConnected(navigator.onLine && !fakeServer?.faults.getState().isOffline);
 }
 
-export const previewSyncServices: Pick<Services, 'apiBaseUrl' | 'connectivity'> = {
-  apiBaseUrl: 'http://localhost:3000',
+window.addEventListener('online', updateConnectivity);
+window.addEventListener('offline', updateConnectivity);
+fakeServer?.faults.subscribe(updateConnectivity);
+
+export const previewSyncServices: HttpSettings & Pick<Services, 'connectivity'> = {
+  apiBaseUrl: serverAddress,
+  httpAdapter: fakeServer?.httpAdapter,
   connectivity,
 };
