@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+export function Spinner({ accessibilityLabel }: { accessibilityLabel: string }): ReactNode {
+  const { colors } = useTheme();
+  return <ActivityIndicator accessible aria-label={accessibilityLabel} color={colors.primary} />;
+}
