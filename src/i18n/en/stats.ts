@@ -1,1 +1,70 @@
-export const stats = {};
+export const stats = {
+  periodLabel: 'Period',
+  period: { month: 'Month', year: 'Year', all: 'All time' },
+  chartSummary: '{{title}}. {{values}}',
+  overallRecord: '{{record}} in all',
+  teamDrawCount_one: '{{count}} team match drawn',
+  teamDrawCount_other: '{{count}} team matches drawn',
+  matchCount_one: '{{count}} match',
+  matchCount_other: '{{count}} matches',
+  ownMatches: {
+    title: 'Your own matches',
+    description: 'Singles and doubles, also in team matches',
+  },
+  styles: {
+    title: 'Against each style',
+    weakest: {
+      attacker: 'Attackers give you the most trouble.',
+      'all-round': 'All-rounders give you the most trouble.',
+      defender: 'Defenders give you the most trouble.',
+      'pips-hitter': 'Pips hitters give you the most trouble.',
+    },
+    noWeakest: 'No weak spot yet. It takes five matches against a style to tell.',
+    noKnownStyle: 'Add a playing style to your opponents’ profiles to find your toughest matchup.',
+  },
+  trend: { month: 'Win rate by month', year: 'Win rate by year' },
+  closeGames: {
+    title: 'When it gets close',
+    deciding: 'Deciding games',
+    deuce: 'Games past 10–10',
+    none: 'None played',
+  },
+  weeklyHours: {
+    title: 'Practice hours per week',
+    sessionCount_one: '{{count}} session',
+    sessionCount_other: '{{count}} sessions',
+    average: '{{hours}} a week on average',
+    barMeaning: {
+      month: 'Each bar is a month’s average week.',
+      year: 'Each bar is a year’s average week.',
+    },
+  },
+  categories: {
+    title: 'Hours by activity',
+    total: 'in total',
+    more: '{{categoryCount}} more activities',
+    other: 'Other',
+    showAll: 'Show all activities',
+    showFewer: 'Show fewer',
+  },
+  opponent: { title: 'Opponents', seeAll: 'See all opponents' },
+  partner: { title: 'Doubles partners', seeAll: 'See all partners' },
+  firstUse: {
+    title: 'No stats yet',
+    message: 'Log a match or a practice, and your win rates and hours will appear here.',
+  },
+  noMatches: {
+    title: 'No matches yet',
+    inPeriod: {
+      all: 'No matches in this period',
+      official: 'No official matches in this period',
+      practice: 'No practice matches in this period',
+    },
+    message: 'Log a match to see your win rate and which styles give you trouble.',
+    showAll: 'Show all matches',
+  },
+  noPractice: {
+    title: 'No practice in this period',
+    message: 'Log a practice to see where your hours go.',
+  },
+};

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/components/charts/BarChart';
+import { MINUTES_PER_HOUR } from '@/domain/dates';
+import type { PracticeStatistics } from '@/domain/statistics/practiceStatistics';
+import { useFormatters } from '@/i18n/FormattersContext';
+import { joinDetails } from '@/i18n/textFormatters';
+import { Caption } from '@/components/display/Caption';
+
+import { ChartCard } from './ChartCard';
+import { useChartTexts } from './useChartTexts';
+
+export function WeeklyHoursCard({ statistics }: { statistics: PracticeStatistics }): ReactNode {
+  const { t } = useTranslation();
+  const { formatHours, formatNumber } = useFormatters();
+  const { formatBucket, listAxisLabels, summarizeChart } = useChartTexts();
+  const { buckets, bucketUnit } = statistics;
+  const axisLabels = listAxisLabels(buckets, bucketUnit);
+  const points = buckets.map(({ minutesPerWeek }, index) => ({
+    value: minutesPerWeek === undefined ? undefined : minutesPerWeek / MINUTES_PER_HOUR,
+    axisLabel: axisLabels[index],
+  }));
+  const entries = buckets.flatMap(({ range, minutesPerWeek }) =>
+    minutesPerWeek === undefined
+      ? []
+      : [{ label: formatBucket(range, bucketUnit), value: formatHours(minutesPerWeek) }],
+  );
+  const title = t('stats.weeklyHours.title');
+  const subtitle = joinDetails(
+    t('stats.weeklyHours.sessionCount', { count: statistics.practiceCount }),
+    t('stats.weeklyHours.average', { hours: formatHours(statistics.averageMinutesPerWeek) }),
+  );
+
+  return (
+    <ChartCard title={title} subtitle={subtitle} total={formatHours(statistics.totalMinutes)}>
+      <BarChart
+        points={points}
+        formatValue={formatNumber}
+        summary={summarizeChart(title, entries)}
+      />
+      {bucketUnit !== 'week' && (
+        <Caption align="center">{t(`stats.weeklyHours.barMeaning.${bucketUnit}`)}</Caption>
+      )}
+    </ChartCard>
+  );
+}
