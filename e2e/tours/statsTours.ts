@@ -11,13 +11,39 @@ function scrollToHeading(app: AppDriver, name: string): Promise<void> {
   });
 }
 
+async function addWonSingles(app: AppDriver): Promise<void> {
+  const { t } = app;
+  await app.pressButton(t('common.addMatch'));
+  await app.pressButton(t('matchForm.players.addNew'));
+  await app.enterText(t('common.searchOrAdd'), 'Emma Roy');
+  await app.pressButton(t('common.addNamed', { name: 'Emma Roy' }));
+  for (const number of [1, 2, 3]) {
+    await app.enterText(t('matchForm.games.score.my', { number }), '12');
+    await app.enterText(t('matchForm.games.score.their', { number }), '10');
+  }
+  await app.pressButton(t('common.done'));
+  await app.pressButton(t('common.save'));
+}
+
 export const STATS_TOURS: Tour[] = [
   {
     name: 'stats-first-use',
     recordCount: 0,
     async visitStates(app, inspectState) {
+      const { t } = app;
       await app.openTab('Stats');
       await inspectState('empty');
+      await app.pressButton(t('common.addPractice'));
+      await app.pressButton(t('common.save'));
+      await app.findText(t('stats.noMatches.title')).waitFor();
+      await inspectState('no-match');
+      await scrollToHeading(app, t('stats.weeklyHours.title'));
+      await inspectState('one-practice');
+      await addWonSingles(app);
+      await app.selectOption(t('stats.period.all'));
+      await inspectState('one-match');
+      await scrollToHeading(app, t('stats.trend.month'));
+      await inspectState('one-value');
     },
   },
   {
@@ -49,6 +75,10 @@ export const STATS_TOURS: Tour[] = [
       await app.pressButton(t('common.previous.year'));
       await scrollToHeading(app, t('stats.trend.month'));
       await inspectState('year');
+      await scrollToHeading(app, t('stats.weeklyHours.title'));
+      await inspectState('year-weeks');
+      await app.findByRole('img', new RegExp(`^${t('stats.weeklyHours.title')}`)).click();
+      await inspectState('tooltip');
       await app.selectOption(t('stats.period.all'));
       await inspectState('overall');
       await scrollToHeading(app, t('stats.trend.year'));

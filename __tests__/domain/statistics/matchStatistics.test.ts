@@ -49,7 +49,13 @@ test.each([
   ['year', 3],
   ['all', 5],
 ] as const)('the unit %s includes its first and last day', (unit, expectedCount) => {
-  const records = buildMatchesOn('2026-12-31', '2027-01-01', '2027-01-31', '2027-12-31', '2028-01-01');
+  const records = buildMatchesOn(
+    '2026-12-31',
+    '2027-01-01',
+    '2027-01-31',
+    '2027-12-31',
+    '2028-01-01',
+  );
 
   expect(computeStatistics(records, unit).matchCount).toBe(expectedCount);
 });

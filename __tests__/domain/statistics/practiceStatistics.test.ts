@@ -55,11 +55,14 @@ test.each([
   [300, 'week'],
   [700, 'month'],
   [3650, 'year'],
-])('%d days of one hour a day give 7 hours a week in a bucket of a %s', (dayCount, expectedUnit) => {
-  const dates = Array.from({ length: dayCount }, (_, index) => addDays(TODAY, -index));
+])(
+  '%d days of one hour a day give 7 hours a week in a bucket of a %s',
+  (dayCount, expectedUnit) => {
+    const dates = Array.from({ length: dayCount }, (_, index) => addDays(TODAY, -index));
 
-  const { bucketUnit, buckets } = computeStatistics(dates, 'all');
+    const { bucketUnit, buckets } = computeStatistics(dates, 'all');
 
-  expect(bucketUnit).toBe(expectedUnit);
-  expect(buckets[8]!.minutesPerWeek).toBeCloseTo(420);
-});
+    expect(bucketUnit).toBe(expectedUnit);
+    expect(buckets[8]!.minutesPerWeek).toBeCloseTo(420);
+  },
+);

@@ -2,7 +2,9 @@ import type { Player } from '@/domain/records';
 import { findWeakestStyle, rankStyles, type StyleRecord } from '@/domain/statistics/styleRecords';
 
 function buildRanking(...rows: [Player['style'], wins: number, losses: number][]): StyleRecord[] {
-  return rankStyles(new Map(rows.map(([style, wins, losses]) => [style, { wins, losses, draws: 0 }])));
+  return rankStyles(
+    new Map(rows.map(([style, wins, losses]) => [style, { wins, losses, draws: 0 }])),
+  );
 }
 
 test('styles are ranked by win rate, with the unknown style last', () => {

@@ -83,7 +83,9 @@ test('the summary of the trend lists each month that has a result', async () => 
   await openStats({ Match: [buildMatch(), buildMatch({ date: '2026-11-03', games: LOST_GAMES })] });
 
   expect(
-    screen.getByRole('img', { name: 'Win rate by month. November 2026: 0%, January 2027: 100%' }),
+    screen.getByRole('img', {
+      name: 'Win rate by month. November 2026: 0% · 0–1, January 2027: 100% · 1–0',
+    }),
   ).toBeOnTheScreen();
 });
 
@@ -122,6 +124,21 @@ describe('with six opponents', () => {
     expect(screen.queryByRole('button', { name: 'Finn' })).toBeNull();
 
     await pressButton('See all opponents');
+
+    expect(screen.getByRole('button', { name: 'Finn' })).toBeOnTheScreen();
+  });
+
+  test('a row opens the profile', async () => {
+    await pressButton('Ben');
+
+    expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
+  });
+
+  test('going back from a profile returns to the full list', async () => {
+    await pressButton('See all opponents');
+    await pressButton('Finn');
+
+    await pressButton('Back');
 
     expect(screen.getByRole('button', { name: 'Finn' })).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BUILT_IN_CATEGORY_KEYS } from '@/domain/practice/builtInCategories';
 
@@ -17,6 +17,17 @@ test('with practice but no match, the practice chart shows below the empty match
       name: 'Practice hours per week. 1–3 Jan: 0 h, 4–10 Jan: 0 h, 11–17 Jan: 1.5 h, 18–24 Jan: 0 h',
     }),
   ).toBeOnTheScreen();
+});
+
+test('a tap on a bar shows its dates and hours', async () => {
+  await renderApp({ Practice: [buildPractice({ date: '2027-01-12', durationMin: 90 })] });
+  await openTab('Stats');
+  const chart = screen.getByRole('img', { name: /^Practice hours per week/ });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+  fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 150 } });
+
+  expect(screen.getByText('11–17 Jan: 1.5 h')).toBeOnTheScreen();
 });
 
 test('a period without practice offers to add one', async () => {

@@ -13,10 +13,6 @@ const BAR_TO_SLOT_RATIO = 0.66;
 const MIN_BAR_HEIGHT = 2;
 const VALUE_LABEL_OFFSET = 10;
 
-interface BarChartProps extends Omit<ChartSeries, 'ticks'> {
-  summary: string;
-}
-
 /** A bar that stands on the baseline, with only its top corners rounded. */
 function buildBarPath(centerX: number, valueY: number, width: number): string {
   const top = Math.min(valueY, PLOT_BOTTOM - MIN_BAR_HEIGHT);
@@ -31,7 +27,7 @@ function buildBarPath(centerX: number, valueY: number, width: number): string {
   ].join('');
 }
 
-export function BarChart({ points, formatValue, summary }: BarChartProps): ReactNode {
+export function BarChart({ title, points, formatValue }: Omit<ChartSeries, 'ticks'>): ReactNode {
   const { colors } = useTheme();
   const ticks = listTicks(Math.max(...points.map(({ value }) => value ?? 0)));
 
@@ -56,8 +52,8 @@ export function BarChart({ points, formatValue, summary }: BarChartProps): React
 
   return (
     <CartesianChart
-      series={{ points, ticks, formatValue }}
-      summary={summary}
+      series={{ title, points, ticks, formatValue }}
+
       renderMarks={renderBars}
     />
   );

@@ -1,94 +1,113 @@
-import { Fragment, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Line } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
-import { useTheme } from '@/theme';
+import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
+import { ChartAxes } from './ChartAxes';
 import {
   CHART_HEIGHT,
   computeChartLayout,
-  LABEL_GAP,
   PLOT_BOTTOM,
-  selectAxisLabels,
   type ChartLayout,
   type ChartSeries,
 } from './chartLayout';
-import { ChartText } from './ChartText';
+import { useChartSummary } from './useChartSummary';
+import { Text } from '../display/Text';
 import { useAnimatedFraction } from '../display/useAnimatedFraction';
-
-const AXIS_LABEL_Y = PLOT_BOTTOM + 15;
 
 interface CartesianChartProps {
   series: ChartSeries;
-  /** The text that a screen reader speaks instead of the chart. */
-  summary: string;
   renderMarks: (layout: ChartLayout) => ReactNode;
 }
 
-function Axes({ series, layout }: { series: ChartSeries; layout: ChartLayout }): ReactNode {
-  const { colors } = useTheme();
-  const { width, hasValueLabels, plotLeft, getY } = layout;
-  return (
-    <Svg width={width} height={CHART_HEIGHT}>
-      {(hasValueLabels ? [0] : series.ticks).map((tick) => (
-        <Fragment key={tick}>
-          <Line
-            x1={plotLeft}
-            x2={width}
-            y1={getY(tick)}
-            y2={getY(tick)}
-            stroke={colors.outlineVariant}
-            strokeDasharray={tick === 0 ? undefined : [4, 4]}
-          />
-          {!hasValueLabels && (
-            <ChartText x={plotLeft - LABEL_GAP} y={getY(tick)} anchor="end">
-              {series.formatValue(tick)}
-            </ChartText>
-          )}
-        </Fragment>
-      ))}
-      {selectAxisLabels(series.points, layout).map(({ text, x }) => (
-        <ChartText key={x} x={x} y={AXIS_LABEL_Y}>
-          {text}
-        </ChartText>
-      ))}
-    </Svg>
-  );
-}
-
-/** The axes of a bar or line chart, and a layer of marks that rises from the baseline on mount. */
-export function CartesianChart({ series, summary, renderMarks }: CartesianChartProps): ReactNode {
-  const [width, setWidth] = useState(0);
-  const progress = useAnimatedFraction(width > 0 ? 1 : 0);
+/** Scales up from the baseline when it mounts. */
+function MarksLayer({ width, children }: PropsWithChildren<{ width: number }>): ReactNode {
+  const styles = useStyles();
+  const progress = useAnimatedFraction(1);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scaleY: progress.get() }],
   }));
+  return (
+    <Animated.View style={[styles.marks, entranceStyle]}>
+      <Svg width={width} height={CHART_HEIGHT}>
+        {children}
+      </Svg>
+    </Animated.View>
+  );
+}
+
+/** `position` is from 0 to 1. The two spacers keep `text` inside the chart at either end. */
+function Tooltip({ text, position }: { text: string; position: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tooltipRow}>
+      <View style={{ flexGrow: position }} />
+      <View style={styles.tooltip}>
+        <Text variant="smallBold" color="inverseOnSurface" allowFontScaling={false}>
+          {text}
+        </Text>
+      </View>
+      <View style={{ flexGrow: 1 - position }} />
+    </View>
+  );
+}
+
+/** The frame of a bar or line chart. A tap shows or hides the description of the nearest point. */
+export function CartesianChart({ series, renderMarks }: CartesianChartProps): ReactNode {
+  const styles = useStyles();
+  const summary = useChartSummary(series.title, series.points);
+  const [width, setWidth] = useState(0);
+  // Unlike an index, a description selects nothing once the chart shows other data.
+  const [selectedDescription, setSelectedDescription] = useState('');
+  const selectedIndex = series.points.findIndex(
+    ({ description }) => description === selectedDescription,
+  );
   const layout = computeChartLayout(series, width);
+  const selectedX = selectedIndex === -1 ? undefined : layout.getX(selectedIndex);
+
+  function toggleSelection({ nativeEvent }: GestureResponderEvent): void {
+    const description = series.points[layout.getIndex(nativeEvent.locationX)]?.description ?? '';
+    setSelectedDescription(description === selectedDescription ? '' : description);
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={summary}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={toggleSelection}
       style={styles.chart}
     >
       {width > 0 && (
         <>
-          <Axes series={series} layout={layout} />
-          <Animated.View style={[styles.marks, entranceStyle]}>
-            <Svg width={width} height={CHART_HEIGHT}>
-              {renderMarks(layout)}
-            </Svg>
-          </Animated.View>
+          <ChartAxes series={series} layout={layout} selectedX={selectedX} />
+          <MarksLayer key={summary} width={width}>
+            {renderMarks(layout)}
+          </MarksLayer>
+          {selectedX !== undefined && (
+            <Tooltip text={selectedDescription} position={selectedX / width} />
+          )}
         </>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
+const useStyles = createThemedStyles((colors) => ({
+  // `locationX` is relative to the touched view, so no child may be a touch target.
+  chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
   marks: { position: 'absolute', transformOrigin: `50% ${PLOT_BOTTOM}px` },
-});
+  tooltipRow: { position: 'absolute', left: 0, right: 0, bottom: 0, flexDirection: 'row' },
+  tooltip: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.badge,
+    backgroundColor: colors.inverseSurface,
+  },
+}));

@@ -17,10 +17,6 @@ interface Dot {
   value: number;
 }
 
-interface LineChartProps extends ChartSeries {
-  summary: string;
-}
-
 const buildLinePath = line<Dot>()
   .x(({ x }) => x)
   .y(({ y }) => y)
@@ -33,7 +29,7 @@ const buildAreaPath = area<Dot>()
   .curve(curveMonotoneX);
 
 /** A point without a value has no dot, and the line continues to the next one. */
-export function LineChart({ summary, ...series }: LineChartProps): ReactNode {
+export function LineChart(series: ChartSeries): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
 
@@ -72,5 +68,5 @@ export function LineChart({ summary, ...series }: LineChartProps): ReactNode {
     );
   }
 
-  return <CartesianChart series={series} summary={summary} renderMarks={renderLine} />;
+  return <CartesianChart series={series} renderMarks={renderLine} />;
 }

@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { SliceColors } from '@/theme/chartColors';
 
 import { ChartText } from './ChartText';
+import { useChartSummary } from './useChartSummary';
 import { useAnimatedFraction } from '../display/useAnimatedFraction';
 
 const OUTER_RADIUS = 96;
@@ -17,6 +18,8 @@ const MIN_MARKER_ANGLE = 0.24;
 
 export interface PieSlice {
   value: number;
+  /** Names the slice and its value in the chart's summary. */
+  description: string;
   /** One or two characters that tie the slice to its legend row without color. */
   marker: string;
   colors: SliceColors;
@@ -25,7 +28,8 @@ export interface PieSlice {
 interface PieChartProps extends PropsWithChildren {
   /** Drawn clockwise from the top. */
   slices: readonly PieSlice[];
-  summary: string;
+  /** Starts the summary for screen readers. */
+  title: string;
 }
 
 const computeArcs = pie<PieSlice>()
@@ -39,7 +43,8 @@ const buildArcPath = arc<PieArcDatum<PieSlice>>()
   .cornerRadius(5);
 
 /** A pie with a hole, which holds `children`. */
-export function PieChart({ slices, summary, children }: PieChartProps): ReactNode {
+export function PieChart({ slices, title, children }: PieChartProps): ReactNode {
+  const summary = useChartSummary(title, slices);
   const progress = useAnimatedFraction(1);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -12,11 +12,15 @@ const MAX_TICK_INTERVAL_COUNT = 4;
 
 export interface ChartPoint {
   /** Undefined leaves the point's slot empty. */
-  value: number | undefined;
+  value?: number;
   axisLabel?: string;
+  /** Names the point and its value, for its tooltip and the chart's summary. Unique in a series. */
+  description?: string;
 }
 
 export interface ChartSeries {
+  /** Starts the summary for screen readers. */
+  title: string;
   points: readonly ChartPoint[];
   /** The values of the grid lines, ascending from 0. The last is the top of the value axis. */
   ticks: readonly number[];
@@ -31,6 +35,8 @@ export interface ChartLayout {
   slotWidth: number;
   getX: (index: number) => number;
   getY: (value: number) => number;
+  /** The inverse of `getX`. */
+  getIndex: (x: number) => number;
 }
 
 function estimateCharacterWidth(character: string): number {
@@ -63,7 +69,7 @@ export function computeChartLayout(
   width: number,
 ): ChartLayout {
   const valueLabels = points.map(({ value }) => (value === undefined ? '' : formatValue(value)));
-  const hasValueLabels = estimateMaxTextWidth(valueLabels) + LABEL_GAP / 2 <= width / points.length;
+  const hasValueLabels = estimateMaxTextWidth(valueLabels) + LABEL_GAP <= width / points.length;
   const plotLeft = hasValueLabels ? 0 : estimateMaxTextWidth(ticks.map(formatValue)) + LABEL_GAP;
   const slotWidth = (width - plotLeft) / points.length;
   const maxValue = Math.max(...ticks);
@@ -74,6 +80,7 @@ export function computeChartLayout(
     slotWidth,
     getX: (index) => plotLeft + (index + 0.5) * slotWidth,
     getY: (value) => PLOT_BOTTOM - (value / maxValue) * (PLOT_BOTTOM - PLOT_TOP),
+    getIndex: (x) => Math.floor((x - plotLeft) / slotWidth),
   };
 }
 

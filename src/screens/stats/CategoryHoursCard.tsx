@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PieChart, type PieSlice } from '@/components/charts/PieChart';
+import { PieChart } from '@/components/charts/PieChart';
 import { TextButton } from '@/components/controls/TextButton';
 import { Caption } from '@/components/display/Caption';
 import { Text } from '@/components/display/Text';
@@ -14,13 +14,12 @@ import { RADIUS, SPACING } from '@/theme';
 
 import { ChartCard } from './ChartCard';
 import { PercentRow } from './PercentRow';
-import { useCategorySlices } from './useCategorySlices';
-import { useChartTexts } from './useChartTexts';
+import { useCategorySlices, type CategorySlice } from './useCategorySlices';
 
 /** A longer total, such as 1.234,5 Std., does not fit inside the pie at full size. */
 const MAX_LARGE_TOTAL_LENGTH = 8;
 
-function LegendMarker({ slice: { marker, colors } }: { slice: PieSlice }): ReactNode {
+function LegendMarker({ slice: { marker, colors } }: { slice: CategorySlice }): ReactNode {
   return (
     <View style={[styles.marker, { backgroundColor: colors.fill }]}>
       <Text variant="smallBold" allowFontScaling={false} style={{ color: colors.text }}>
@@ -33,16 +32,18 @@ function LegendMarker({ slice: { marker, colors } }: { slice: PieSlice }): React
 export function CategoryHoursCard({ statistics }: { statistics: PracticeStatistics }): ReactNode {
   const { t } = useTranslation();
   const { formatHours } = useFormatters();
-  const { summarizeChart } = useChartTexts();
   const { allSlices, groupedSlices } = useCategorySlices(statistics);
   const [isExpanded, setIsExpanded] = useState(false);
   const title = t('stats.categories.title');
   const totalText = formatHours(statistics.totalMinutes);
-  const entries = groupedSlices.map(({ label, value }) => ({ label, value: formatHours(value) }));
+  const pieSlices = groupedSlices.map((slice) => ({
+    ...slice,
+    description: t('format.labeledValue', { label: slice.label, value: formatHours(slice.value) }),
+  }));
 
   return (
     <ChartCard title={title}>
-      <PieChart slices={groupedSlices} summary={summarizeChart(title, entries)}>
+      <PieChart title={title} slices={pieSlices}>
         <Text
           variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'section' : 'header'}
           allowFontScaling={false}

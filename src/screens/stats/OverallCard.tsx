@@ -66,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     columnGap: SPACING.lg,
     rowGap: SPACING.xs,
+    paddingTop: SPACING.xs,
   },
   formatRows: { flexGrow: 1, flexShrink: 1 },
   formatRow: { paddingVertical: 7 },

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
   },
   label: { flexShrink: 1 },
-  percent: { minWidth: 46 },
+  percent: { minWidth: 50, paddingLeft: 2 },
 });

@@ -22,7 +22,11 @@ export function PeriodNavigation({ period, lastDate, onChange }: PeriodNavigatio
   const { formatDate } = useFormatters();
   const { unit, date } = period;
   if (unit === 'all') {
-    return null;
+    return (
+      <Text variant="bodyBold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {t('stats.period.all')}
+      </Text>
+    );
   }
   return (
     <View style={styles.stepper}>

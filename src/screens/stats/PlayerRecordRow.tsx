@@ -11,7 +11,6 @@ import { ListRow } from '@/components/lists/ListRow';
 import type { Player } from '@/domain/records';
 import { computeWinRate, type WinLossRecord } from '@/domain/statistics/winLossRecord';
 import { useFormatters } from '@/i18n/FormattersContext';
-import { joinDetails } from '@/i18n/textFormatters';
 import { SPACING, type ColorName } from '@/theme';
 
 const CHEVRON_SIZE = 18;
@@ -40,10 +39,7 @@ export function PlayerRecordRow({
   return (
     <ListRow
       title={player?.name ?? t('matches.deletedPlayer')}
-      subtitle={joinDetails(
-        t('stats.matchCount', { count: record.wins + record.losses }),
-        player && player.style !== 'unknown' && t(`players.style.${player.style}`),
-      )}
+      subtitle={t('stats.matchCount', { count: record.wins + record.losses })}
       leading={<Avatar name={player?.name} size="small" />}
       trailing={
         <View style={styles.trailing}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
+import type { ChartPoint } from '@/components/charts/chartLayout';
 import { MINUTES_PER_HOUR } from '@/domain/dates';
 import type { PracticeStatistics } from '@/domain/statistics/practiceStatistics';
 import { useFormatters } from '@/i18n/FormattersContext';
@@ -9,23 +10,24 @@ import { joinDetails } from '@/i18n/textFormatters';
 import { Caption } from '@/components/display/Caption';
 
 import { ChartCard } from './ChartCard';
-import { useChartTexts } from './useChartTexts';
+import { useBucketLabels } from './useBucketLabels';
 
 export function WeeklyHoursCard({ statistics }: { statistics: PracticeStatistics }): ReactNode {
   const { t } = useTranslation();
   const { formatHours, formatNumber } = useFormatters();
-  const { formatBucket, listAxisLabels, summarizeChart } = useChartTexts();
+  const { formatBucket, listAxisLabels } = useBucketLabels();
   const { buckets, bucketUnit } = statistics;
   const axisLabels = listAxisLabels(buckets, bucketUnit);
-  const points = buckets.map(({ minutesPerWeek }, index) => ({
-    value: minutesPerWeek === undefined ? undefined : minutesPerWeek / MINUTES_PER_HOUR,
-    axisLabel: axisLabels[index],
-  }));
-  const entries = buckets.flatMap(({ range, minutesPerWeek }) =>
-    minutesPerWeek === undefined
-      ? []
-      : [{ label: formatBucket(range, bucketUnit), value: formatHours(minutesPerWeek) }],
-  );
+  const points = buckets.map(({ range, minutesPerWeek }, index): ChartPoint => {
+    if (minutesPerWeek === undefined) {
+      return { axisLabel: axisLabels[index] };
+    }
+    const description = t('format.labeledValue', {
+      label: formatBucket(range, bucketUnit),
+      value: formatHours(minutesPerWeek),
+    });
+    return { value: minutesPerWeek / MINUTES_PER_HOUR, axisLabel: axisLabels[index], description };
+  });
   const title = t('stats.weeklyHours.title');
   const subtitle = joinDetails(
     t('stats.weeklyHours.sessionCount', { count: statistics.practiceCount }),
@@ -34,11 +36,7 @@ export function WeeklyHoursCard({ statistics }: { statistics: PracticeStatistics
 
   return (
     <ChartCard title={title} subtitle={subtitle} total={formatHours(statistics.totalMinutes)}>
-      <BarChart
-        points={points}
-        formatValue={formatNumber}
-        summary={summarizeChart(title, entries)}
-      />
+      <BarChart title={title} points={points} formatValue={formatNumber} />
       {bucketUnit !== 'week' && (
         <Caption align="center">{t(`stats.weeklyHours.barMeaning.${bucketUnit}`)}</Caption>
       )}

@@ -6,7 +6,7 @@ import type { CategoryMinutes } from '@/domain/statistics/categoryMinutes';
 import { useChartColors } from '@/theme/chartColors';
 
 /** `value` is in minutes. */
-interface CategorySlice extends PieSlice {
+export interface CategorySlice extends Omit<PieSlice, 'description'> {
   label: string;
 }
 

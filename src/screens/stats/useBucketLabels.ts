@@ -7,7 +7,7 @@ import { useFormatters } from '@/i18n/FormattersContext';
 /** An axis with more weeks than this is labeled by month, and one with more months by year. */
 const MAX_LABELED_BUCKET_COUNT = 14;
 
-interface ChartTexts {
+interface BucketLabels {
   /** The full name of a bucket: "4–10 Jan", "January 2027" or "2027". */
   formatBucket: (range: DateRange, unit: BucketUnit) => string;
   /** One entry for each of `buckets`; undefined for a bucket without a label. */
@@ -15,8 +15,6 @@ interface ChartTexts {
     buckets: readonly { range: DateRange }[],
     unit: BucketUnit,
   ) => (string | undefined)[];
-  /** The text that a screen reader speaks instead of a chart. */
-  summarizeChart: (title: string, entries: readonly { label: string; value: string }[]) => string;
 }
 
 /** "4–10", which fits under a bar in every language. */
@@ -34,7 +32,7 @@ function labelFirstOfEachRun(
     .map((label, index, labels) => (label === labels[index - 1] ? undefined : label));
 }
 
-export function useChartTexts(): ChartTexts {
+export function useBucketLabels(): BucketLabels {
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormatters();
   const formatYear = (date: LocalDate): string => t('format.year', { year: getYear(date) });
@@ -68,11 +66,6 @@ export function useChartTexts(): ChartTexts {
       return buckets.map(({ range }) =>
         isOneMonth ? formatDaysOfMonth(range) : formatDate(range.start, 'short', 'never'),
       );
-    },
-
-    summarizeChart(title, entries) {
-      const texts = entries.map(({ label, value }) => t('format.labeledValue', { label, value }));
-      return t('stats.chartSummary', { title, values: texts.join(t('format.listSeparator')) });
     },
   };
 }
