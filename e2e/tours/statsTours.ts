@@ -34,6 +34,7 @@ export const STATS_TOURS: Tour[] = [
       await app.openTab('Stats');
       await inspectState('empty');
       await app.pressButton(t('common.addPractice'));
+      await app.selectOption(t('format.hours', { hours: 2 }));
       await app.pressButton(t('common.save'));
       await app.findText(t('stats.noMatches.title')).waitFor();
       await inspectState('no-match');
