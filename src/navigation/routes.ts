@@ -26,7 +26,14 @@ export type RootStackParamList = {
       }
     | undefined;
   PracticeDetail: { practiceId: string };
-  PracticeForm: { practiceId?: string; date?: LocalDate; plannedEventId?: string } | undefined;
+  PracticeForm:
+    | {
+        practiceId?: string;
+        date?: LocalDate;
+        plannedEventId?: string;
+        repeatedPracticeId?: string;
+      }
+    | undefined;
   Categories: undefined;
   Upcoming: undefined;
   PlannedEventDetail: { eventId: string };
@@ -36,7 +43,7 @@ export type RootStackParamList = {
   TournamentForm: { tournamentId?: string } | undefined;
   Players: undefined;
   PlayerDetail: { playerId: string };
-  PlayerForm: { playerId?: string } | undefined;
+  PlayerForm: { playerId?: string; name?: string } | undefined;
   Goals: undefined;
   GoalDetail: { goalId: string };
   GoalForm: { goalId?: string } | undefined;
