@@ -1,1 +1,90 @@
-export const calendar = {};
+export const calendar = {
+  schedule: 'Schedule',
+  scheduleEvent: 'Schedule an event',
+  logIt: 'Log it',
+  dateAndTime: '{{date}}, {{time}}',
+  monthPractice: 'Practice in {{month}}',
+  monthRecord: 'Matches in {{month}}',
+  openTournament: 'Matches and results',
+  eventType: {
+    training: 'Training',
+    tournament: 'Tournament',
+  },
+  legend: {
+    practice: 'Practice',
+    match: 'Match',
+    training: 'Planned',
+    tournament: 'Tournament',
+  },
+  markerCount: {
+    practice_one: '{{count}} practice',
+    practice_other: '{{count}} practices',
+    match_one: '{{count}} match',
+    match_other: '{{count}} matches',
+    training_one: '{{count}} planned training',
+    training_other: '{{count}} planned trainings',
+    tournament_one: '{{count}} tournament',
+    tournament_other: '{{count}} tournaments',
+  },
+  day: {
+    nothingLogged: 'Nothing logged on this day.',
+    nothingPlanned: 'This day is still free.',
+    nothingForFilter: 'Nothing on this day fits the filter.',
+    showMore: 'Show more',
+  },
+  status: {
+    logged: 'Logged',
+    notLogged: 'Not logged yet',
+  },
+  upcoming: {
+    title: 'Coming up',
+    thisWeek: 'This week',
+    nextWeek: 'Next week',
+    emptyTitle: 'Nothing planned yet',
+    emptyMessage: 'Plan your trainings and tournaments, and get a reminder before each one.',
+    invitation: 'Schedule a training or a tournament',
+  },
+  form: {
+    newTitle: 'New event',
+    editTitle: 'Edit event',
+    type: 'Type of event',
+    title: 'Title',
+    notesPlaceholder: {
+      training: 'What do you want to work on?',
+      tournament: 'Check-in, travel, what to pack',
+    },
+    saved: 'Saved to your calendar',
+  },
+  repeat: {
+    label: 'Repeat',
+    none: 'Just once',
+    weekly: 'Every week',
+    change: 'Change',
+    until: 'Until',
+    everyWeek: 'Every {{weekdays}}',
+    untilDate: 'Until {{date}}',
+    occurrenceCount_one: '{{count}} session',
+    occurrenceCount_other: '{{count}} sessions',
+  },
+  series: {
+    question: {
+      edit: 'Which trainings do you want to change?',
+      changeRepeat: 'Change the repeat from here on?',
+      delete: 'Which trainings do you want to delete?',
+    },
+    followingCount_one: 'This training repeats once more.',
+    followingCount_other: 'This training repeats {{count}} more times.',
+    scope: {
+      single: 'Only this one',
+      following: 'This and following',
+    },
+  },
+  deletion: {
+    title: 'Delete this plan?',
+    message: 'It leaves your calendar, along with any reminder. This cannot be undone.',
+    tournamentMessage:
+      'The start time, reminder and notes are deleted. The tournament and its matches stay.',
+    done_one: 'Plan deleted',
+    done_other: '{{count}} trainings deleted',
+  },
+};
