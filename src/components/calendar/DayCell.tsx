@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,18 +28,21 @@ interface DayCellProps {
   isToday: boolean;
   isSelected: boolean;
   decoration?: DayDecoration;
-  onPress: () => void;
+  onSelect: (date: LocalDate) => void;
 }
 
-function getNumberColor({ date, isInMonth, isSelected }: DayCellProps): ColorName {
+function getNumberColor({ date, isInMonth, isSelected, decoration }: DayCellProps): ColorName {
   if (isSelected) {
     return 'onPrimary';
   }
-  return isInMonth ? (WEEKEND_COLORS[getWeekday(date)] ?? 'onSurface') : 'onSurfaceVariant';
+  // The dimmed color lacks contrast on a tinted background.
+  const isDimmed = !isInMonth && !decoration?.background;
+  return isDimmed ? 'onSurfaceVariant' : (WEEKEND_COLORS[getWeekday(date)] ?? 'onSurface');
 }
 
-export function DayCell(props: DayCellProps): ReactNode {
-  const { date, isToday, isSelected, decoration, onPress } = props;
+/** Memoized, so that selecting a day renders two cells instead of 42. */
+export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
+  const { date, isToday, isSelected, decoration, onSelect } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
@@ -52,7 +55,7 @@ export function DayCell(props: DayCellProps): ReactNode {
         isToday && t('common.today'),
         decoration?.description,
       )}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={styles.cell}
     >
       {decoration?.background}
@@ -68,11 +71,11 @@ export function DayCell(props: DayCellProps): ReactNode {
       <View style={styles.markers}>{decoration?.markers}</View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   // Seven columns of 44 pt do not fit a 320 pt screen.
-  cell: { flex: 1, minWidth: 0, height: 46, alignItems: 'center' },
+  cell: { flex: 1, minWidth: 0, height: 46, paddingTop: 1, alignItems: 'center' },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

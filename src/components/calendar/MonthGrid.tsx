@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMonthStart, listMonthWeeks, listWeekdays, type LocalDate } from '@/domain/dates';
@@ -14,20 +14,21 @@ export interface MonthGridProps {
   month: LocalDate;
   selectedDate: LocalDate | undefined;
   onSelectDate: (date: LocalDate) => void;
-  getDecoration?: (date: LocalDate, columnIndex: number) => DayDecoration | undefined;
+  decorations?: ReadonlyMap<LocalDate, DayDecoration>;
 }
 
 export function MonthGrid({
   month,
   selectedDate,
   onSelectDate,
-  getDecoration,
+  decorations,
 }: MonthGridProps): ReactNode {
-  const { formatWeekday } = useFormatters();
+  const { formatDate, formatWeekday } = useFormatters();
   const today = useToday();
   const firstWeekday = useFirstWeekday();
+  const weeks = useMemo(() => listMonthWeeks(month, firstWeekday), [month, firstWeekday]);
   return (
-    <View>
+    <View role="radiogroup" aria-label={formatDate(month, 'month', 'always')}>
       <View aria-hidden style={styles.week}>
         {listWeekdays(firstWeekday).map((weekday) => (
           <Text
@@ -42,17 +43,17 @@ export function MonthGrid({
           </Text>
         ))}
       </View>
-      {listMonthWeeks(month, firstWeekday).map((week) => (
+      {weeks.map((week) => (
         <View key={week[0]} style={styles.week}>
-          {week.map((date, columnIndex) => (
+          {week.map((date) => (
             <DayCell
               key={date}
               date={date}
               isInMonth={getMonthStart(date) === month}
               isToday={date === today}
               isSelected={date === selectedDate}
-              decoration={getDecoration?.(date, columnIndex)}
-              onPress={() => onSelectDate(date)}
+              decoration={decorations?.get(date)}
+              onSelect={onSelectDate}
             />
           ))}
         </View>
