@@ -84,11 +84,11 @@ test('with 150 future events the nearest 40 have reminders', async () => {
   expect(scheduled.map(({ id }) => id)).toEqual(plans.slice(0, 40).map(({ id }) => id));
 });
 
-test('schedules the next reminders on returning to the foreground ten days later', async () => {
+test('schedules the next reminders on returning to the foreground after ten have passed', async () => {
   const plans = buildDailyPlans(150);
   const { notifications } = await renderWithPermission('granted', { PlannedEvent: plans });
 
-  jest.setSystemTime(new Date('2027-01-31T12:00'));
+  jest.setSystemTime(new Date('2027-02-01T07:00'));
   await returnToForeground();
 
   const scheduled = await notifications.listScheduled();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MINUTES_PER_HOUR } from '@/domain/dates';
-import { MINUTES_PER_DAY, REMINDER_OFFSETS_MIN } from '@/domain/plannedEvents/reminders';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/dates';
+import { REMINDER_OFFSETS_MIN } from '@/domain/plannedEvents/reminders';
 
 import type { Option } from '../controls/options';
 

@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { CalendarEvent } from '../calendar/calendarEvents';
-import { addDays, MINUTES_PER_HOUR, type LocalTime } from '../dates';
-
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { addDays, MINUTES_PER_DAY, MINUTES_PER_HOUR, type LocalTime } from '../dates';
 
 /** Reminders of an event without a time count back from this time. */
 export const DEFAULT_EVENT_TIME: LocalTime = '09:00';
