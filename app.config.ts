@@ -13,11 +13,6 @@ import { FONT_FAMILIES } from './src/theme/typography';
 
 const ICON_DIRECTORY = './src/assets/icons/generated';
 
-// Expo sets NODE_ENV and reads this file before it bundles, also inside Gradle and Xcode builds.
-if (process.env.NODE_ENV === 'production') {
-  assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
-}
-
 const config: ExpoConfig = {
   name: 'Rallybook',
   slug: 'rallybook',
@@ -86,4 +81,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * Expo calls this before it bundles, also inside Gradle and Xcode builds. It may load the module
+ * before it sets NODE_ENV and reads .env, so the assertion cannot run at the top level.
+ */
+export default function getConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') {
+    assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  }
+  return config;
+}

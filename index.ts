@@ -1,9 +1,8 @@
 // Hermes lacks URL, crypto.getRandomValues and Intl.PluralRules, which joi, uuid and i18next use.
-// These three imports install them, so they precede every other import.
+// The first three imports install them, so they must precede the others.
 import { registerRootComponent } from 'expo';
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
-
 import { createElement } from 'react';
 
 import { App } from '@/App';
