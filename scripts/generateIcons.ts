@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 
+import { LAUNCH_OPTIONS } from '../e2e/support/browser';
 import { DARK_COLORS, LIGHT_COLORS } from '../src/theme/colors';
 
 interface IconVariant {
@@ -71,17 +71,7 @@ async function renderIcon(page: Page, name: string, variant: IconVariant): Promi
 }
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: [
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--disable-sync',
-      '--disable-quic',
-      '--no-first-run',
-    ],
-  });
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const [name, variant] of Object.entries(VARIANTS)) {
