@@ -3,6 +3,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const ESM_PACKAGES = [
   '@?expo',
   '@?react-native',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'color',
@@ -15,6 +16,7 @@ const ESM_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/server'],
+  testPathIgnorePatterns: ['<rootDir>/__tests__/native/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
@@ -35,11 +37,27 @@ const screenConfig = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreenTests.ts'],
 };
 
+const nativeConfig = {
+  ...screenConfig,
+  testPathIgnorePatterns: [],
+  setupFilesAfterEnv: [
+    ...screenConfig.setupFilesAfterEnv,
+    '<rootDir>/__tests__/native/setUpNotifee.ts',
+  ],
+};
+
 /** A `.test.ts` file runs in plain Node. A `.test.tsx` file renders the app. */
 module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...sharedConfig, displayName: 'logic', testMatch: ['<rootDir>/__tests__/**/*.test.ts'] },
     { ...screenConfig, displayName: 'screens', testMatch: ['<rootDir>/__tests__/**/*.test.tsx'] },
+    { ...nativeConfig, displayName: 'ios', testMatch: ['<rootDir>/__tests__/native/**/*.test.*'] },
+    {
+      ...nativeConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/__tests__/native/bothPlatforms/*.test.*'],
+    },
   ],
 };
