@@ -1,5 +1,6 @@
 import type { Journal } from '../journal';
 import { listOwnMatches, type OwnMatch } from '../matches/participants';
+import { computeHeadToHeadRecords } from '../players/playerProfile';
 import type { MatchRecord, Player } from '../records';
 import { rankStyles, type StyleRecord } from './styleRecords';
 import {
@@ -65,7 +66,6 @@ export function computeOwnMatchStatistics(
   const decidingGames = createWinLossRecord();
   const deuceGames = createWinLossRecord();
   const styles = new Map<Player['style'], WinLossRecord>();
-  const opponents = new Map<string, WinLossRecord>();
   const partners = new Map<string, WinLossRecord>();
 
   function addGameResults(match: OwnMatch, result: CountedResult): void {
@@ -85,7 +85,6 @@ export function computeOwnMatchStatistics(
   ): void {
     let previousStyle: Player['style'] | undefined;
     for (const opponentId of opponentIds) {
-      addKeyedResult(opponents, opponentId, result);
       const style = players.get(opponentId)?.style ?? 'unknown';
       // A doubles match against two players of one style counts once for that style.
       if (style !== previousStyle) {
@@ -114,7 +113,7 @@ export function computeOwnMatchStatistics(
     decidingGames,
     deuceGames,
     styles: rankStyles(styles),
-    opponents: rankPlayers(opponents),
+    opponents: rankPlayers(computeHeadToHeadRecords(matches)),
     partners: rankPlayers(partners),
   };
 }
