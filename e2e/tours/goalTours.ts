@@ -1,3 +1,53 @@
-import type { Tour } from './tour';
+import type { GoalMetric } from '@/domain/goals/goalMetrics';
 
-export const GOAL_TOURS: Tour[] = [];
+import type { Tour } from './tour';
+import { SEASON_RECORD_COUNT } from '../../dev/sampleJournal';
+import type { AppDriver } from '../support/appDriver';
+
+function openGoal(app: AppDriver, metric: GoalMetric): Promise<void> {
+  return app.pressButton(new RegExp(app.t(`goals.metrics.${metric}`)));
+}
+
+export const GOAL_TOURS: Tour[] = [
+  {
+    name: 'goal-entry',
+    recordCount: 0,
+    async visitStates(app, inspectState) {
+      const { t } = app;
+      await app.openTab('More');
+      await app.pressButton(new RegExp(`^${t('goals.title')}`));
+      await inspectState('empty');
+      await app.pressButton(t('goals.invitation.title'));
+      await app.selectOption(t('goals.form.periods.custom'));
+      await app.enterText(t('goals.form.target'), '2.5');
+      await app.pressButton(t('common.save'));
+      await inspectState('invalid-target');
+    },
+  },
+  {
+    name: 'goal-list',
+    recordCount: SEASON_RECORD_COUNT,
+    async visitStates(app, inspectState) {
+      const { t } = app;
+      await app.scrollDown();
+      await inspectState('home');
+      await app.pressButton(t('goals.seeAll'));
+      await inspectState('all');
+      await openGoal(app, 'practiceHours');
+      await inspectState('active');
+      await app.pressButton(t('common.edit'));
+      await inspectState('form');
+      await app.pressButton(t('common.cancel'));
+      await app.pressButton(t('common.back'));
+      await openGoal(app, 'practiceSessions');
+      await inspectState('achieved');
+      await app.pressButton(t('common.edit'));
+      await app.enterText(t('goals.form.target'), '25');
+      await app.pressButton(t('common.save'));
+      await app.pressButton(new RegExp(t('goals.repetition.action', { period: '.+' })));
+      await inspectState('missed-and-repeated');
+      await app.pressButton(t('common.delete'));
+      await inspectState('delete-dialog');
+    },
+  },
+];

@@ -89,6 +89,8 @@ function Plot({ goal, progress, totals, width }: GoalChartProps & { width: numbe
   const linePoints = points.map(({ dayOffset, amount }) => `${toX(dayOffset)},${toY(amount)}`);
   const lastX = toX(points.at(-1)!.dayOffset);
   const targetY = toY(goal.target);
+  // A line that far exceeds the target crosses it early, where the label would be.
+  const labelSide = progress.amount > 2 * goal.target ? 'right' : 'left';
 
   return (
     <>
@@ -122,7 +124,7 @@ function Plot({ goal, progress, totals, width }: GoalChartProps & { width: numbe
         variant="smallBold"
         color="onSurfaceVariant"
         allowFontScaling={false}
-        style={[styles.targetLabel, { top: targetY - TARGET_LABEL_HEIGHT }]}
+        style={[styles.targetLabel, { top: targetY - TARGET_LABEL_HEIGHT, [labelSide]: 0 }]}
       >
         {describeAmount(goal.metric, goal.target)}
       </Text>

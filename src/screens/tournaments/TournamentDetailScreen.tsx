@@ -87,8 +87,8 @@ function TournamentContent({ tournament }: { tournament: Tournament }): ReactNod
         <>
           <TournamentHeader tournament={tournament} />
           <TournamentPlan tournament={tournament} />
-          {hasMatches && <TournamentResults matches={shownMatches} />}
           {hasMatches && <KindFilterChips value={kind} onChange={setKind} />}
+          {hasMatches && <TournamentResults matches={shownMatches} />}
         </>
       }
       emptyState={

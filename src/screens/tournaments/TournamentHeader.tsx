@@ -14,13 +14,16 @@ import { joinDetails } from '@/i18n/textFormatters';
 import { useToday } from '@/stores/hooks';
 import { SPACING } from '@/theme';
 
+/** A longer name, such as "Vereinsmeisterschaften", breaks inside a word at full size. */
+const MAX_LARGE_NAME_LENGTH = 18;
+
 export function TournamentHeader({ tournament }: { tournament: Tournament }): ReactNode {
   const { formatDateRange } = useFormatters();
   return (
     <View style={styles.header}>
       <Avatar icon={Trophy} tone="tertiary" size="large" />
       <View style={styles.texts}>
-        <Text variant="header" role="heading">
+        <Text variant={tournament.name.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'header'} role="heading">
           {tournament.name}
         </Text>
         <Text variant="label" color="onSurfaceVariant">
