@@ -53,7 +53,11 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // The packages of the dev workspace are hoisted to this directory.
+      'import/external-module-folders': [`${__dirname}/node_modules`],
+    },
     rules: {
       curly: 'error',
       eqeqeq: 'error',

@@ -23,5 +23,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'preview.ts', timeout: 0 },
   ],
 });

@@ -23,7 +23,7 @@ for (const language of LANGUAGES) {
           test(tour.name, async ({ page, context }) => {
             const session = await context.newCDPSession(page);
             await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-            const app = await openApp(page, { recordCount: tour.recordCount, language });
+            const app = await openApp(page, { ...tour, language });
             let stateCount = 0;
             await tour.visitStates(app, async (stateName) => {
               const number = String(++stateCount).padStart(2, '0');

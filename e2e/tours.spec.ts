@@ -27,7 +27,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-for (const tour of TOURS.filter(({ usesSync }) => !usesSync)) {
+for (const tour of TOURS.filter(({ searchParams }) => !searchParams?.server)) {
   test(`with sync off, the ${tour.name} screens make no request beyond the preview`, async ({
     page,
     baseURL,

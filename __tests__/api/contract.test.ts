@@ -53,21 +53,29 @@ describe.each(SERVERS)('the $name server', ({ startServer }) => {
   });
 
   test('rejects an address without a domain', async () => {
-    await expect(authApi.requestCode({ email: 'alex@' })).rejects.toMatchObject({ code: 'invalid_email' });
+    await expect(authApi.requestCode({ email: 'alex@' })).rejects.toMatchObject({
+      code: 'invalid_email',
+    });
   });
 
   test('accepts a code only once', async () => {
     const code = await requestCode();
     await authApi.verifyCode({ email, code });
 
-    await expect(authApi.verifyCode({ email, code })).rejects.toMatchObject({ code: 'invalid_code' });
+    await expect(authApi.verifyCode({ email, code })).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
   });
 
   test('invalidates a code after five wrong attempts', async () => {
     const code = await requestCode();
-    await Promise.allSettled(Array.from({ length: 5 }, () => authApi.verifyCode({ email, code: '0' })));
+    await Promise.allSettled(
+      Array.from({ length: 5 }, () => authApi.verifyCode({ email, code: '0' })),
+    );
 
-    await expect(authApi.verifyCode({ email, code })).rejects.toMatchObject({ code: 'invalid_code' });
+    await expect(authApi.verifyCode({ email, code })).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
   });
 
   test('answers the sixth code request of an hour with its wait time', async () => {
@@ -92,7 +100,9 @@ describe.each(SERVERS)('the $name server', ({ startServer }) => {
     const { refreshToken } = await signIn();
     await authApi.refreshTokens(await authApi.refreshTokens({ refreshToken }));
 
-    await expect(authApi.refreshTokens({ refreshToken })).rejects.toMatchObject({ code: 'invalid_token' });
+    await expect(authApi.refreshTokens({ refreshToken })).rejects.toMatchObject({
+      code: 'invalid_token',
+    });
   });
 
   test('lets the client replace a rejected access token', async () => {

@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
+import Joi from 'joi';
+
 import { applyChanges, type Journal } from '@/domain/journal';
 import { createEventInput, type EventInput } from '@/domain/plannedEvents/eventInput';
 import { createEventSchema, type EventValues } from '@/domain/plannedEvents/eventValidation';
 import type { Edit, PlannedEvent } from '@/domain/records';
 import { toChange } from '@/domain/versions';
-import Joi from 'joi';
-import { randomUUID } from 'node:crypto';
 
 import { buildPlannedEvent, TODAY } from './records';
 

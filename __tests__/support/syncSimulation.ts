@@ -4,7 +4,12 @@ import { loadJournal } from '@/storage/journalRepository';
 import { TABLE_NAMES, type RecordRow } from '@/storage/recordTables';
 
 import { buildMatch, buildPlayer, buildPractice } from './records';
-import { createNetworkError, createSignedInDevice, syncInOrder, type SyncDevice } from './syncDevice';
+import {
+  createNetworkError,
+  createSignedInDevice,
+  syncInOrder,
+  type SyncDevice,
+} from './syncDevice';
 import { createRandom } from '../../dev/sampleJournal/random';
 import { createFakeServer } from '../../dev/sync/fakeServer';
 
@@ -33,14 +38,20 @@ export interface SimulationResult {
   devices: { shownJournal: Journal; storedJournal: Journal; pendingCount: number }[];
 }
 
-async function readVersion(device: SyncDevice, { type, id }: RecordKey): Promise<string | undefined> {
+async function readVersion(
+  device: SyncDevice,
+  { type, id }: RecordKey,
+): Promise<string | undefined> {
   const [row] = await device.database.runExclusive((connection) =>
     connection.getAllAsync<RecordRow>(`SELECT record FROM ${TABLE_NAMES[type]} WHERE id = ?`, [id]),
   );
   return row?.record;
 }
 
-async function collectResult(devices: SyncDevice[], records: RecordHistory[]): Promise<SimulationResult> {
+async function collectResult(
+  devices: SyncDevice[],
+  records: RecordHistory[],
+): Promise<SimulationResult> {
   const recordResults = records.map(async (record) => ({
     ...record,
     finalVersions: await Promise.all(devices.map((device) => readVersion(device, record))),
@@ -57,7 +68,11 @@ async function collectResult(devices: SyncDevice[], records: RecordHistory[]): P
 export async function simulateSync(seed: number): Promise<SimulationResult> {
   const random = createRandom(seed);
   const server = createFakeServer();
-  const records = RECORD_TYPES.map((type): RecordHistory => ({ type, id: random.createId(), writes: [] }));
+  const records = RECORD_TYPES.map((type): RecordHistory => ({
+    type,
+    id: random.createId(),
+    writes: [],
+  }));
   const phones: { device: SyncDevice; clockSkewMs: number }[] = [];
   let writeCount = 0;
 
@@ -120,7 +135,15 @@ export async function simulateSync(seed: number): Promise<SimulationResult> {
     const clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
     phones.push({ device: await createSignedInDevice(server), clockSkewMs });
   }
-  const steps = [writeRecord, writeRecord, writeRecord, syncPhone, syncPhone, syncPhone, restartPhone];
+  const steps = [
+    writeRecord,
+    writeRecord,
+    writeRecord,
+    syncPhone,
+    syncPhone,
+    syncPhone,
+    restartPhone,
+  ];
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
     jest.advanceTimersByTime(random.pickItem(STEP_DURATIONS_MS));
     await random.pickItem(steps)(random.pickItem(phones));

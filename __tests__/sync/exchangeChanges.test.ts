@@ -140,7 +140,10 @@ test.each([
 
   await syncInOrder(device, otherDevice);
 
-  expect(device.getStatus()).toMatchObject({ pendingCount: 1, failure: { reason: 'rejectedChanges' } });
+  expect(device.getStatus()).toMatchObject({
+    pendingCount: 1,
+    failure: { reason: 'rejectedChanges' },
+  });
   expect(listPlayerNames(otherDevice.getJournal())).toEqual(['Tom', 'Yui']);
 });
 

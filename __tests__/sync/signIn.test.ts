@@ -92,7 +92,9 @@ describe('keep cloud only', () => {
     const { connection } = device.storage;
     const { runAsync } = connection;
     connection.runAsync = (source, params) =>
-      source.startsWith('INSERT') ? Promise.reject(new Error('SQLITE_FULL')) : runAsync(source, params);
+      source.startsWith('INSERT')
+        ? Promise.reject(new Error('SQLITE_FULL'))
+        : runAsync(source, params);
 
     await expect(keepCloudOnly()).rejects.toThrow('SQLITE_FULL');
 

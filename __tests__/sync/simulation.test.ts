@@ -20,17 +20,20 @@ function listPermittedVersions({ writes }: RecordHistory): (string | undefined)[
   );
 }
 
-test.each(SEEDS)('seed %i: three phones converge on the latest write of each record', async (seed) => {
-  jest.useFakeTimers({ now: new Date('2027-01-21T12:00:00Z') });
+test.each(SEEDS)(
+  'seed %i: three phones converge on the latest write of each record',
+  async (seed) => {
+    jest.useFakeTimers({ now: new Date('2027-01-21T12:00:00Z') });
 
-  const { records, devices } = await simulateSync(seed);
+    const { records, devices } = await simulateSync(seed);
 
-  for (const record of records) {
-    expect(new Set(record.finalVersions).size).toBe(1);
-    expect(listPermittedVersions(record)).toContain(record.finalVersions[0]);
-  }
-  for (const { shownJournal, storedJournal, pendingCount } of devices) {
-    expect(shownJournal).toEqual(storedJournal);
-    expect(pendingCount).toBe(0);
-  }
-});
+    for (const record of records) {
+      expect(new Set(record.finalVersions).size).toBe(1);
+      expect(listPermittedVersions(record)).toContain(record.finalVersions[0]);
+    }
+    for (const { shownJournal, storedJournal, pendingCount } of devices) {
+      expect(shownJournal).toEqual(storedJournal);
+      expect(pendingCount).toBe(0);
+    }
+  },
+);

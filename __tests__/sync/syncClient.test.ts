@@ -39,12 +39,18 @@ test('an expired refresh token keeps the waiting changes for the next sign-in', 
   await device.saveEdits([buildPlayerChange('Tom')]);
   server.faults.setState({ rejectsTokens: true });
   await device.sync.requestSync();
-  expect(device.getStatus()).toMatchObject({ pendingCount: 1, failure: { reason: 'signInRequired' } });
+  expect(device.getStatus()).toMatchObject({
+    pendingCount: 1,
+    failure: { reason: 'signInRequired' },
+  });
 
   server.faults.setState({ rejectsTokens: false });
   await device.signIn();
 
-  expect(listPlayerNames((await createSignedInDevice(server)).getJournal())).toEqual(['Tom', 'Yui']);
+  expect(listPlayerNames((await createSignedInDevice(server)).getJournal())).toEqual([
+    'Tom',
+    'Yui',
+  ]);
 });
 
 test('clears the tokens that an earlier installation left in the keychain', async () => {
@@ -76,7 +82,10 @@ describe('sign-out', () => {
 
   test('discards tokens that arrive afterwards', async () => {
     const { tokenStorage } = device.storage;
-    await tokenStorage.saveTokens({ ...(await tokenStorage.loadTokens())!, accessToken: 'expired' });
+    await tokenStorage.saveTokens({
+      ...(await tokenStorage.loadTokens())!,
+      accessToken: 'expired',
+    });
 
     await runDuringSync('/auth/refresh', device.sync.signOut);
 

@@ -1,7 +1,8 @@
 import { toLocalDate } from '@/domain/dates';
 import { openSqlConnection } from '@/native/sqlConnection';
 import { openDatabase } from '@/storage/database';
-import { TABLE_NAMES, upsertChanges } from '@/storage/recordTables';
+import { eraseJournal } from '@/storage/journalOwnership';
+import { upsertChanges } from '@/storage/recordTables';
 
 import { generateSampleJournal } from '../sampleJournal';
 
@@ -26,12 +27,10 @@ export async function loadRequestedSampleJournal(): Promise<void> {
     today: toLocalDate(Date.now()),
   });
   const database = await openDatabase(await openSqlConnection());
-  await database.runTransaction(async (connection) => {
-    for (const tableName of [...Object.values(TABLE_NAMES), 'sync_state']) {
-      await connection.execAsync(`DELETE FROM ${tableName}`);
-    }
-    await upsertChanges(connection, changes, { pending: true });
-  });
+  await eraseJournal(database);
+  await database.runTransaction((connection) =>
+    upsertChanges(connection, changes, { pending: true }),
+  );
   localStorage.clear();
   url.searchParams.delete(PARAMETER_NAME);
   history.replaceState(null, '', url);

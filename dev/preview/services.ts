@@ -32,6 +32,6 @@ export const previewServices: Services = {
     document.documentElement.style.colorScheme =
       colorScheme === 'system' ? 'light dark' : colorScheme;
   },
-  // The speed benchmark reads this mark.
-  hideSplashScreen: () => performance.mark('journalLoaded'),
+  // A browser has no splash screen.
+  hideSplashScreen: () => undefined,
 };

@@ -1,5 +1,5 @@
 import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@/domain/dates';
-import type { Change, Edit } from '@/domain/records';
+import type { Edit, JournalEntry } from '@/domain/records';
 import { toChange } from '@/domain/versions';
 
 import { generateGoals, generatePlans } from './plans';
@@ -28,7 +28,7 @@ export function generateSampleJournal({
   recordCount,
   today,
   seed = 1,
-}: SampleJournalOptions): Change[] {
+}: SampleJournalOptions): JournalEntry[] {
   const random = createRandom(seed);
   const players = generatePlayers(
     random,
@@ -57,5 +57,5 @@ export function generateSampleJournal({
     edits.push(...generateWeek(context, { monday, weekIndex, today, leagueId }));
   }
   const updatedAt = `${addDays(today, -1)}T00:00:00.000Z`;
-  return edits.slice(0, recordCount).map((edit) => toChange(edit, updatedAt));
+  return edits.slice(0, recordCount).map((edit) => toChange(edit, updatedAt) as JournalEntry);
 }

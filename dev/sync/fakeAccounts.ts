@@ -1,6 +1,5 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { TokenResponse } from '@/api/authApi';
+import { v4 as createUuid } from 'uuid';
 
 import { createFakeJournal, type FakeJournal } from './fakeJournal';
 import { HttpError } from './HttpError';

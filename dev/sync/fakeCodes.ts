@@ -1,7 +1,6 @@
-import { createStore } from 'zustand';
-
 import type { Credentials } from '@/api/authApi';
 import { CODE_LENGTH } from '@/domain/account/credentials';
+import { createStore } from 'zustand';
 
 import { HttpError } from './HttpError';
 import type { Mailbox } from './mailbox';

@@ -1,7 +1,6 @@
-import { validate as isUuid } from 'uuid';
-
 import type { PullResponse, PushResponse } from '@/api/accountApi';
-import { RECORD_TYPES, type Change } from '@/domain/records';
+import { getRecordKey, RECORD_TYPES, type Change } from '@/domain/records';
+import { validate as isUuid } from 'uuid';
 
 const PAGE_SIZE = 500;
 const MAX_RECORD_BYTES = 64 * 1024;
@@ -36,7 +35,7 @@ export function createFakeJournal(): FakeJournal {
   let lastChangedAtMs = 0;
 
   function storeChange(change: Change): void {
-    const key = `${change.type}:${change.record.id}`;
+    const key = getRecordKey(change.type, change.record.id);
     const stored = rowsByKey.get(key)?.change;
     const keepsStored =
       stored && Date.parse(stored.record.updatedAt) >= Date.parse(change.record.updatedAt);

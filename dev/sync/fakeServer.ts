@@ -1,3 +1,4 @@
+import type { HttpSettings } from '@/services/types';
 import {
   AxiosError,
   type AxiosAdapter,
@@ -5,8 +6,6 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { createStore, type StoreApi } from 'zustand';
-
-import type { HttpSettings } from '@/services/types';
 
 import { createFakeCodes, type FakeCodes } from './fakeCodes';
 import { createFakeRoutes } from './fakeRoutes';

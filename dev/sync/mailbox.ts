@@ -1,6 +1,5 @@
-import type { StoreApi } from 'zustand';
-
 import type { Credentials } from '@/api/authApi';
+import type { StoreApi } from 'zustand';
 
 /** Stands in for email: holds the last code that a server sent. */
 export type Mailbox = StoreApi<Partial<Credentials>>;

@@ -24,10 +24,13 @@ export interface AppDriver {
   pressButton: (name: Name) => Promise<void>;
   selectOption: (name: Name) => Promise<void>;
   enterText: (label: Name, text: string) => Promise<void>;
+  /** Presses a row or field, whose accessible name starts with its label. */
+  pressRow: (label: string) => Promise<void>;
   openTab: (name: keyof TabParamList) => Promise<void>;
   /** Scrolls the topmost screen or sheet down by one viewport. */
   scrollDown: () => Promise<void>;
-  toggleWriteFailure: () => Promise<void>;
+  /** Toggles a checkbox of the preview's controls. */
+  toggleControl: (label: string) => Promise<void>;
 }
 
 export interface AppOptions {
@@ -37,11 +40,12 @@ export interface AppOptions {
   language?: Language;
   /** Further parameters of the preview's address. */
   searchParams?: Record<string, string>;
+  usesRealClock?: boolean;
 }
 
 export async function openApp(
   page: Page,
-  { recordCount = 0, language = 'en', searchParams }: AppOptions = {},
+  { recordCount = 0, language = 'en', searchParams, usesRealClock }: AppOptions = {},
 ): Promise<AppDriver> {
   const { t } = createI18n(language);
   const phone = page.getByRole('main');
@@ -49,7 +53,9 @@ export async function openApp(
   const findByRole: AppDriver['findByRole'] = (role, name) =>
     phone.getByRole(role, { name, exact: true });
 
-  await page.clock.setSystemTime(START_TIME);
+  if (!usesRealClock) {
+    await page.clock.setSystemTime(START_TIME);
+  }
   await page.goto(`/?${new URLSearchParams({ sample: String(recordCount), ...searchParams })}`);
   await expect(findByRole('tab', t('common.tabs.Home'))).toBeVisible({ timeout: 120_000 });
 
@@ -66,6 +72,10 @@ export async function openApp(
     pressButton: (name) => findByRole('button', name).first().click(),
     selectOption: (name) => findByRole('radio', name).first().click(),
     enterText: (label, text) => findByRole('textbox', label).first().fill(text),
+    pressRow: (label) =>
+      findByRole('button', new RegExp(`^${label}`))
+        .first()
+        .click(),
     openTab: (name) => findByRole('tab', t(`common.tabs.${name}`)).click(),
     scrollDown: () =>
       phone.evaluate((root) => {
@@ -76,6 +86,6 @@ export async function openApp(
         }
       }),
     // A real click would scroll the app out of the viewport.
-    toggleWriteFailure: () => controls.getByLabel('Storage is full').dispatchEvent('click'),
+    toggleControl: (label) => controls.getByLabel(label).dispatchEvent('click'),
   };
 }

@@ -4,7 +4,7 @@ import type { AppDriver } from './appDriver';
 
 export async function openBackupScreen(app: AppDriver): Promise<void> {
   await app.openTab('More');
-  await app.pressButton(new RegExp(`^${app.t('backup.title')}`));
+  await app.pressRow(app.t('backup.title'));
 }
 
 /** Exports from the open backup screen, and returns the text of the file. */

@@ -10,10 +10,6 @@ function selectDay(app: AppDriver, day: number): Promise<void> {
     .click();
 }
 
-function matchPrefix(text: string): RegExp {
-  return new RegExp(`^${text}`);
-}
-
 export const CALENDAR_TOURS: Tour[] = [
   {
     name: 'calendar',
@@ -60,7 +56,7 @@ export const CALENDAR_TOURS: Tour[] = [
       await app.selectOption(t('calendar.repeat.weekly'));
       await app.findByRole('checkbox', /./).nth(1).click();
       await inspectState('weekly-form');
-      await app.pressButton(matchPrefix(t('reminders.label')));
+      await app.pressRow(t('reminders.label'));
       await inspectState('reminder-options');
       await app.selectOption(t('reminders.offset.days', { count: 1 }));
       await app.controls.getByLabel('Permission').selectOption('denied', { force: true });
@@ -79,7 +75,7 @@ export const CALENDAR_TOURS: Tour[] = [
       await app.pressButton(t('common.back'));
       await app.pressButton(t('common.back'));
       await app.openTab('More');
-      await app.pressButton(matchPrefix(t('reminders.title')));
+      await app.pressRow(t('reminders.title'));
       await app.pressButton(t('reminders.permission.denied.action'));
       await inspectState('reminder-settings');
     },

@@ -15,7 +15,7 @@ export const GOAL_TOURS: Tour[] = [
     async visitStates(app, inspectState) {
       const { t } = app;
       await app.openTab('More');
-      await app.pressButton(new RegExp(`^${t('goals.title')}`));
+      await app.pressRow(t('goals.title'));
       await inspectState('empty');
       await app.pressButton(t('goals.invitation.title'));
       await app.selectOption(t('goals.form.periods.custom'));

@@ -22,7 +22,7 @@ async function filterLogByFormat(
   app: AppDriver,
   format: 'singles' | 'doubles' | 'team',
 ): Promise<void> {
-  await app.pressButton(new RegExp(`^${app.t('matches.formatLabel')}`));
+  await app.pressRow(app.t('matches.formatLabel'));
   await app.selectOption(app.t(`matches.format.${format}`));
 }
 
@@ -42,7 +42,7 @@ export const MATCH_TOURS: Tour[] = [
       await app.enterText(t('common.searchOrAdd'), 'Jonas Weber');
       await app.pressButton(t('common.addNamed', { name: 'Jonas Weber' }));
       await app.findByRole('radio', 'Jonas Weber').waitFor();
-      await app.toggleWriteFailure();
+      await app.toggleControl('Storage is full');
       await app.pressButton(t('common.save'));
       await inspectState('failed-save');
       await app.pressButton(t('common.cancel'));
@@ -103,7 +103,7 @@ export const MATCH_TOURS: Tour[] = [
       await app.pressButton(t('matchForm.round.label'));
       await inspectState('round-picker');
       await app.selectOption(t('matchForm.round.suggestions.semiFinal'));
-      await app.pressButton(new RegExp(`^${t('common.date')}`));
+      await app.pressRow(t('common.date'));
       await inspectState('date-picker');
       await app.pressButton(t('common.yesterday'));
       await enterWithKeypad(app, [11]);
@@ -119,7 +119,7 @@ export const MATCH_TOURS: Tour[] = [
       await app.pressButton(t('common.close'));
       for (const option of ['enterTotals', 'retired'] as const) {
         await app.pressButton(t('matchForm.games.menu'));
-        await app.pressButton(new RegExp(`^${t(`matchForm.games.${option}`)}`));
+        await app.pressRow(t(`matchForm.games.${option}`));
       }
       await app.selectOption(t('matchForm.games.winnerOption.win'));
       await app.scrollDown();
@@ -135,7 +135,7 @@ export const MATCH_TOURS: Tour[] = [
       await app.selectOption(t('matches.format.team'));
       await inspectState('blank');
       await app.enterText(t('matches.opposingTeam'), 'Riverside TTC');
-      await app.pressButton(new RegExp(`^${t('matchForm.team.system')}`));
+      await app.pressRow(t('matchForm.team.system'));
       await inspectState('presets');
       await app.findText(t('matchForm.team.presets.olympic')).click();
       await app.pressButton(t('matchForm.team.played'));
@@ -145,7 +145,7 @@ export const MATCH_TOURS: Tour[] = [
       await app.pressButton(t('common.done'));
       await app.selectOption(t('matchForm.team.teammateResult.loss'));
       await inspectState('in-progress');
-      await app.pressButton(new RegExp(`^${t('matchForm.team.subMatchOptions', { number: 2 })}`));
+      await app.pressRow(t('matchForm.team.subMatchOptions', { number: 2 }));
       await inspectState('row-menu');
     },
   },

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { JournalEntry } from '@/domain/backup/journalEntries';
+import type { JournalEntry } from '@/domain/records';
 
 import type { Tour } from './tour';
 import { SEASON_RECORD_COUNT } from '../../dev/sampleJournal';
 import type { AppDriver } from '../support/appDriver';
 import { chooseFile, exportFile, openBackupScreen } from '../support/backupFiles';
-
-function pressRow(app: AppDriver, title: string): Promise<void> {
-  return app.pressButton(new RegExp(`^${title}`));
-}
 
 /** Gives the practices new ids and the players a later version, as another phone's export has. */
 function divergeExport(json: string): string {
@@ -44,17 +40,17 @@ export const MORE_TOURS: Tour[] = [
       await app.openTab('More');
       await inspectState('empty-more');
       for (const setting of ['language', 'theme'] as const) {
-        await pressRow(app, t(`more.${setting}.title`));
+        await app.pressRow(t(`more.${setting}.title`));
         await inspectState(setting);
         await app.pressButton(t('common.close'));
       }
-      await pressRow(app, t('more.about.title'));
+      await app.pressRow(t('more.about.title'));
       await inspectState('about');
       await app.scrollDown();
       await inspectState('privacy');
-      await pressRow(app, t('more.licenses.title'));
+      await app.pressRow(t('more.licenses.title'));
       await inspectState('licenses');
-      await pressRow(app, 'Yusei Magic');
+      await app.pressRow('Yusei Magic');
       await inspectState('license-text');
     },
   },
@@ -85,7 +81,7 @@ export const MORE_TOURS: Tour[] = [
       const sheet = app.findByRole('dialog', t('backup.preview.title'));
       await sheet.getByRole('checkbox').click();
       await inspectState('preview');
-      await app.toggleWriteFailure();
+      await app.toggleControl('Storage is full');
       await sheet.getByRole('button').last().click();
       await app.findText(t('backup.restore.failed')).waitFor();
       await inspectState('failed-restore');

@@ -4,7 +4,7 @@ import type { AppDriver } from '../support/appDriver';
 
 async function openPlayers(app: AppDriver): Promise<void> {
   await app.openTab('More');
-  await app.pressButton(new RegExp(`^${app.t('players.title')}`));
+  await app.pressRow(app.t('players.title'));
 }
 
 async function openProfile(app: AppDriver, name: string): Promise<void> {

@@ -3,7 +3,7 @@ import { SEASON_RECORD_COUNT } from '../../dev/sampleJournal';
 import type { AppDriver } from '../support/appDriver';
 
 async function pickTime(app: AppDriver, label: string, hour: string): Promise<void> {
-  await app.pressButton(new RegExp(`^${label}`));
+  await app.pressRow(label);
   await app.selectOption(hour);
   await app.selectOption(':00');
 }
@@ -67,9 +67,9 @@ export const PRACTICE_TOURS: Tour[] = [
       await inspectState('no-results');
       await app.pressButton(t('common.addPractice'));
       await inspectState('form');
-      await app.pressButton(new RegExp(`^${t('practice.form.repeatLast')}`));
+      await app.pressRow(t('practice.form.repeatLast'));
       await inspectState('repeated');
-      await app.pressButton(new RegExp(`^${t('practice.startTime')}`));
+      await app.pressRow(t('practice.startTime'));
       await inspectState('time-picker');
       await app.pressButton(t('common.done'));
       await app.pressButton(t('practice.form.showAll'));
@@ -83,7 +83,7 @@ export const PRACTICE_TOURS: Tour[] = [
     async visitStates(app, inspectState) {
       const { t } = app;
       await app.openTab('More');
-      await app.pressButton(new RegExp(`^${t('categories.title')}`));
+      await app.pressRow(t('categories.title'));
       await inspectState('list');
       await app.pressButton(t('categories.new'));
       await submitCategoryName(app, t('categories.builtIn.serve'));
@@ -91,7 +91,7 @@ export const PRACTICE_TOURS: Tour[] = [
       await submitCategoryName(app, 'Falkenberg');
       await app.pressButton(/^Falkenberg/);
       await inspectState('menu');
-      await app.pressButton(new RegExp(`^${t('categories.archive.label')}`));
+      await app.pressRow(t('categories.archive.label'));
       await inspectState('archived');
       await app.pressButton(/^Falkenberg/);
       await app.pressButton(t('common.delete'));

@@ -1,12 +1,8 @@
-import type { AppDriver } from '../support/appDriver';
+import type { AppDriver, AppOptions } from '../support/appDriver';
 
 /** A walk through screens and states, in any language. Screenshots and scans both follow it. */
-export interface Tour {
+export interface Tour extends Pick<AppOptions, 'recordCount' | 'searchParams'> {
   name: string;
-  /** The size of the sample journal. 0 is a fresh install. */
-  recordCount: number;
-  /** Only such a tour may make a request to the sync server. */
-  usesSync?: boolean;
   visitStates: (
     app: AppDriver,
     inspectState: (stateName: string) => Promise<void>,

@@ -6,7 +6,7 @@ const LONG_NAME = 'Internationale Stadtmeisterschaften der Seniorinnen und Senio
 
 async function openTournamentList(app: AppDriver): Promise<void> {
   await app.openTab('More');
-  await app.pressButton(new RegExp(`^${app.t('tournaments.title')}`));
+  await app.pressRow(app.t('tournaments.title'));
 }
 
 export const TOURNAMENT_TOURS: Tour[] = [
@@ -18,12 +18,12 @@ export const TOURNAMENT_TOURS: Tour[] = [
       await openTournamentList(app);
       await inspectState('empty');
       await app.pressButton(t('tournaments.empty.action'));
-      await app.pressButton(new RegExp(`^${t('tournaments.form.endDate')}`));
+      await app.pressRow(t('tournaments.form.endDate'));
       await app.pressButton(t('common.yesterday'));
       await app.pressButton(t('common.save'));
       await inspectState('errors');
       await app.enterText(t('tournaments.form.name'), LONG_NAME);
-      await app.pressButton(new RegExp(`^${t('tournaments.form.startDate')}`));
+      await app.pressRow(t('tournaments.form.startDate'));
       await app.pressButton(t('common.tomorrow'));
       await app.selectOption(t('tournaments.form.levels.international'));
       await app.pressButton(t('common.save'));

@@ -13,6 +13,7 @@ export interface DateRange {
   end: LocalDate;
 }
 
+export const MONTHS_PER_YEAR = 12;
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;

@@ -25,6 +25,11 @@ export type RecordOf<Type extends RecordType> = Exclude<
   Tombstone
 >;
 
+/** A live record with its type: a `Change` that is not a tombstone. */
+export type JournalEntry = {
+  [Type in RecordType]: { type: Type; record: RecordOf<Type> };
+}[RecordType];
+
 export type MatchRecord = Match | TeamMatch;
 export type MatchFormat = Match['format'];
 export type OwnFormat = SubMatch['format'];
@@ -50,6 +55,11 @@ export const RECORD_TYPES = [
   'PlannedEvent',
   'Goal',
 ] as const satisfies readonly RecordType[];
+
+/** Records of two types can have the same id. */
+export function getRecordKey(type: RecordType, id: string): string {
+  return `${type}:${id}`;
+}
 
 export function isTeamMatch(match: MatchRecord): match is TeamMatch {
   return 'rubbers' in match;

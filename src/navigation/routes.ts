@@ -26,14 +26,7 @@ export type RootStackParamList = {
       }
     | undefined;
   PracticeDetail: { practiceId: string };
-  PracticeForm:
-    | {
-        practiceId?: string;
-        date?: LocalDate;
-        plannedEventId?: string;
-        repeatedPracticeId?: string;
-      }
-    | undefined;
+  PracticeForm: { practiceId?: string; date?: LocalDate; plannedEventId?: string } | undefined;
   Categories: undefined;
   Upcoming: undefined;
   PlannedEventDetail: { eventId: string };
@@ -43,7 +36,7 @@ export type RootStackParamList = {
   TournamentForm: { tournamentId?: string } | undefined;
   Players: undefined;
   PlayerDetail: { playerId: string };
-  PlayerForm: { playerId?: string; name?: string } | undefined;
+  PlayerForm: { playerId?: string } | undefined;
   Goals: undefined;
   GoalDetail: { goalId: string };
   GoalForm: { goalId?: string } | undefined;

@@ -1,5 +1,5 @@
 import type { AccountApi } from '@/api/accountApi';
-import { RECORD_TYPES, type Change } from '@/domain/records';
+import { getRecordKey, RECORD_TYPES, type Change } from '@/domain/records';
 import { fillComputedFields } from '@/domain/scoring/computedFields';
 import type { PulledChanges } from '@/storage/pulledChanges';
 
@@ -52,7 +52,7 @@ export async function downloadJournal(
     since: undefined,
     onPage: (page) => {
       for (const change of page.changes) {
-        changesByKey.set(`${change.type}:${change.record.id}`, change);
+        changesByKey.set(getRecordKey(change.type, change.record.id), change);
       }
     },
   });

@@ -1,8 +1,11 @@
 import { parseCode, parseEmail } from '@/domain/account/credentials';
 
-test.each([' Alex@Example.com ', 'ａｌｅｘ＠ｅｘａｍｐｌｅ．ｃｏｍ'])('normalizes the address %j', (text) => {
-  expect(parseEmail(text)).toBe('alex@example.com');
-});
+test.each([' Alex@Example.com ', 'ａｌｅｘ＠ｅｘａｍｐｌｅ．ｃｏｍ'])(
+  'normalizes the address %j',
+  (text) => {
+    expect(parseEmail(text)).toBe('alex@example.com');
+  },
+);
 
 test('accepts the consecutive dots of a Japanese carrier address', () => {
   expect(parseEmail('yui..sato@example.ne.jp')).toBe('yui..sato@example.ne.jp');

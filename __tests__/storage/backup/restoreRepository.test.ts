@@ -1,5 +1,4 @@
-import type { JournalEntry } from '@/domain/backup/journalEntries';
-import type { Change, Player } from '@/domain/records';
+import type { Change, Player, JournalEntry } from '@/domain/records';
 import { previewRestore, restoreEntries } from '@/storage/backup/restoreRepository';
 import { openDatabase, type Database } from '@/storage/database';
 import { loadJournal } from '@/storage/journalRepository';

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addMonths, getYear, type LocalDate } from '@/domain/dates';
+import { addMonths, getYear, MONTHS_PER_YEAR, type LocalDate } from '@/domain/dates';
 import { useFormatters } from '@/i18n/FormattersContext';
 
 import { OptionGrid } from '../controls/OptionGrid';
 import { PeriodStepper } from '../controls/PeriodStepper';
 import { Text } from '../display/Text';
 import { Sheet } from '../overlays/Sheet';
-
-const MONTHS_PER_YEAR = 12;
 
 interface MonthPickerSheetProps {
   month: LocalDate;

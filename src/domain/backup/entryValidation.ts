@@ -1,7 +1,6 @@
 import Joi from 'joi';
 
-import { RECORD_TYPES } from '../records';
-import type { JournalEntry } from './journalEntries';
+import { RECORD_TYPES, type JournalEntry } from '../records';
 import { RECORD_SCHEMAS } from './recordSchemas';
 import { findMatchScoringError, findTeamScoringError, type ScoringError } from './scoringErrors';
 import { exceedsByteLength, exceedsDepth } from './sizes';

@@ -1,10 +1,5 @@
 import type { Journal } from '../journal';
-import { isTeamMatch, type RecordOf, type RecordType } from '../records';
-
-/** A live record with its type: a `Change` that is not a tombstone. */
-export type JournalEntry = {
-  [Type in RecordType]: { type: Type; record: RecordOf<Type> };
-}[RecordType];
+import { isTeamMatch, type JournalEntry, type RecordOf, type RecordType } from '../records';
 
 const ENTRY_GROUPS = [
   'Match',

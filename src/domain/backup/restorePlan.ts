@@ -1,6 +1,5 @@
-import type { Change, RecordType } from '../records';
+import { getRecordKey, type Change, type JournalEntry } from '../records';
 import { getNextUpdatedAt, toChange } from '../versions';
-import type { JournalEntry } from './journalEntries';
 
 /** The version of a record, or of its tombstone, that this phone holds. */
 export interface StoredVersion {
@@ -24,10 +23,6 @@ export interface RestorePlan {
 export interface RestoreOptions {
   includesDeleted: boolean;
   nowMs: number;
-}
-
-export function getRecordKey(type: RecordType, id: string): string {
-  return `${type}:${id}`;
 }
 
 /** Compares instants, because timestamps with different UTC offsets do not sort as text. */

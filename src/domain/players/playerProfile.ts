@@ -7,8 +7,7 @@ import {
 } from '../matches/participants';
 import type { MatchRecord, OwnFormat } from '../records';
 import {
-  addResult,
-  createWinLossRecord,
+  addKeyedResult,
   getCountedResult,
   summarizeResults,
   type ResultSummary,
@@ -64,9 +63,7 @@ export function computeHeadToHeadRecords(
       const result = getCountedResult(ownMatch);
       if (result) {
         for (const opponentId of ownMatch.opponentIds ?? []) {
-          const record = records.get(opponentId) ?? createWinLossRecord();
-          addResult(record, result);
-          records.set(opponentId, record);
+          addKeyedResult(records, opponentId, result);
         }
       }
     }

@@ -1,10 +1,8 @@
-import { MINUTES_PER_HOUR, toLocalTime, toMinuteOfDay, type LocalTime } from '../dates';
+import { MINUTES_PER_DAY, toLocalTime, toMinuteOfDay, type LocalTime } from '../dates';
 import { MAX_DURATION_MIN } from '../limits';
 import { parseInteger } from '../numbers';
 import type { Practice } from '../records';
 import type { ValidationCode } from '../validation';
-
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** The form's three linked fields. An empty string is an unset field. */
 export interface PracticeTimes {

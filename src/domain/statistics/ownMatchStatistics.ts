@@ -4,6 +4,7 @@ import { computeHeadToHeadRecords } from '../players/playerProfile';
 import type { MatchRecord, Player } from '../records';
 import { rankStyles, type StyleRecord } from './styleRecords';
 import {
+  addKeyedResult,
   addResult,
   createWinLossRecord,
   getCountedResult,
@@ -26,19 +27,6 @@ export interface OwnMatchStatistics {
   styles: StyleRecord[];
   opponents: PlayerRecord[];
   partners: PlayerRecord[];
-}
-
-function addKeyedResult<Key>(
-  records: Map<Key, WinLossRecord>,
-  key: Key,
-  result: CountedResult,
-): void {
-  let record = records.get(key);
-  if (!record) {
-    record = createWinLossRecord();
-    records.set(key, record);
-  }
-  addResult(record, result);
 }
 
 /** Most matches first. The sort is stable, so ties keep the insertion order of `records`. */

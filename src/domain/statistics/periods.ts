@@ -4,6 +4,7 @@ import {
   getMonthRange,
   getMonthStart,
   getYearRange,
+  MONTHS_PER_YEAR,
   type DateRange,
   type LocalDate,
 } from '../dates';
@@ -17,8 +18,6 @@ export interface Period {
   /** Any date in the month or year. The unit `all` ignores it. */
   date: LocalDate;
 }
-
-const MONTHS_PER_YEAR = 12;
 
 /** The range that holds `today` and all `records`, which must be sorted newest first. */
 export function getRecordedRange(records: readonly DatedRecord[], today: LocalDate): DateRange {

@@ -37,6 +37,16 @@ export function addResult(record: WinLossRecord, result: CountedResult): void {
   }
 }
 
+export function addKeyedResult<Key>(
+  records: Map<Key, WinLossRecord>,
+  key: Key,
+  result: CountedResult,
+): void {
+  const record = records.get(key) ?? createWinLossRecord();
+  addResult(record, result);
+  records.set(key, record);
+}
+
 /** A whole percentage that ignores draws; undefined without a win or a loss. */
 export function computeWinRate({ wins, losses }: WinLossRecord): number | undefined {
   return wins + losses === 0 ? undefined : Math.round((100 * wins) / (wins + losses));

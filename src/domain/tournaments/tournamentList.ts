@@ -1,11 +1,6 @@
 import type { DateRange, LocalDate } from '../dates';
 import type { MatchRecord, Tournament } from '../records';
-import {
-  addResult,
-  createWinLossRecord,
-  getCountedResult,
-  type WinLossRecord,
-} from '../statistics/winLossRecord';
+import { addKeyedResult, getCountedResult, type WinLossRecord } from '../statistics/winLossRecord';
 
 export type TournamentStatus = 'running' | 'upcoming' | 'past';
 
@@ -61,9 +56,7 @@ export function countResultsByTournament(
   for (const match of matches) {
     const result = getCountedResult(match);
     if (match.tournamentId && result) {
-      const record = records.get(match.tournamentId) ?? createWinLossRecord();
-      addResult(record, result);
-      records.set(match.tournamentId, record);
+      addKeyedResult(records, match.tournamentId, result);
     }
   }
   return records;

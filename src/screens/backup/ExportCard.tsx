@@ -7,9 +7,9 @@ import { Button } from '@/components/controls/Button';
 import { Caption } from '@/components/display/Caption';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
-import type { JournalEntry } from '@/domain/backup/journalEntries';
+import { CardHeading } from '@/components/layout/CardHeading';
+import type { JournalEntry } from '@/domain/records';
 
-import { CardHeading } from './CardHeading';
 import { TaskProgress } from './TaskProgress';
 import { useEntrySummary } from './useEntrySummary';
 import { useJournalExport } from './useJournalExport';

@@ -11,8 +11,8 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/display/Icon';
 import { IconTile } from '@/components/display/IconTile';
 import { ListRow } from '@/components/lists/ListRow';
-import type { JournalEntry } from '@/domain/backup/journalEntries';
 import type { RestorePlan } from '@/domain/backup/restorePlan';
+import type { JournalEntry } from '@/domain/records';
 
 import { useEntrySummary } from './useEntrySummary';
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
+import { CardHeading } from '@/components/layout/CardHeading';
 import { EmptyState } from '@/components/layout/EmptyState';
 
-import { CardHeading } from './CardHeading';
 import { RestoreSheet } from './RestoreSheet';
 import { TaskProgress } from './TaskProgress';
 import { useRestorePreview } from './useRestorePreview';

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countEntriesByGroup, type JournalEntry } from '@/domain/backup/journalEntries';
+import { countEntriesByGroup } from '@/domain/backup/journalEntries';
+import type { JournalEntry } from '@/domain/records';
 import { capitalizeText } from '@/i18n/textFormatters';
 
 /** Returns a text such as "12 matches, 30 practices, 5 players". */

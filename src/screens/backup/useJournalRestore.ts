@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/components/overlays/OverlayContext';
-import type { JournalEntry } from '@/domain/backup/journalEntries';
+import type { JournalEntry } from '@/domain/records';
 import { restoreEntries } from '@/storage/backup/restoreRepository';
 import { useStores } from '@/stores/stores';
 

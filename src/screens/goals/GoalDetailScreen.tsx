@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddMatchButton, AddPracticeButton } from '@/components/controls/AddButtons';
 import { DeletedRecordScreen } from '@/components/layout/DeletedRecordScreen';
 import { DetailLayout } from '@/components/layout/DetailLayout';
 import { isPracticeMetric, listRunningTotals } from '@/domain/goals/goalMetrics';
@@ -16,7 +17,6 @@ import { GoalProgressCard } from './GoalProgressCard';
 import { GoalRepetition } from './GoalRepetition';
 import { RemainingFigures } from './RemainingFigures';
 import { useGoalDeletion } from './useGoalDeletion';
-import { AddMatchButton, AddPracticeButton } from '../home/AddButtons';
 
 type GoalDetailProps = StackScreenProps<'GoalDetail'>;
 

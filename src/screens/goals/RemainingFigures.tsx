@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { StickyNote } from '@/components/display/StickyNote';
-import { Text } from '@/components/display/Text';
+import { FigureNotes } from '@/components/display/FigureNotes';
 import { countDaysLeft } from '@/domain/goals/goalPace';
 import { useToday } from '@/stores/hooks';
-import { SPACING } from '@/theme';
 
 import type { GoalProgressProps } from './GoalSummary';
 import { useGoalTexts } from './useGoalTexts';
@@ -16,22 +13,17 @@ export function RemainingFigures({ goal, progress }: GoalProgressProps): ReactNo
   const { describeAmount } = useGoalTexts();
   const dayCount = countDaysLeft(goal, useToday());
   return (
-    <View style={styles.row}>
-      <StickyNote rotationDegrees={-1.5} style={styles.note}>
-        <Text variant="scriptLabel">{t('goals.detail.remaining')}</Text>
-        <Text variant="scriptFigure">
-          {describeAmount(goal.metric, goal.target - progress.amount)}
-        </Text>
-      </StickyNote>
-      <StickyNote color="primaryContainer" rotationDegrees={1.5} style={styles.note}>
-        <Text variant="scriptLabel">{t('goals.detail.timeLeft')}</Text>
-        <Text variant="scriptFigure">{t('goals.detail.dayCount', { count: dayCount })}</Text>
-      </StickyNote>
-    </View>
+    <FigureNotes
+      figures={[
+        {
+          label: t('goals.detail.remaining'),
+          value: describeAmount(goal.metric, goal.target - progress.amount),
+        },
+        {
+          label: t('goals.detail.timeLeft'),
+          value: t('goals.detail.dayCount', { count: dayCount }),
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  note: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.sm },
-});

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddMatchButton, AddPracticeButton } from '@/components/controls/AddButtons';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabLayout } from '@/components/layout/TabLayout';
@@ -11,7 +12,6 @@ import { summarizeMonth } from '@/domain/statistics/monthSummary';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { useJournal, useToday } from '@/stores/hooks';
 
-import { AddMatchButton, AddPracticeButton } from './AddButtons';
 import { GoalsSection } from './GoalsSection';
 import { PracticeFigures } from './PracticeFigures';
 import { UpcomingSection } from './UpcomingSection';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AddMatchButton, AddPracticeButton } from '@/components/controls/AddButtons';
 import { TextButton } from '@/components/controls/TextButton';
 import { Caption } from '@/components/display/Caption';
 import { StickyNote } from '@/components/display/StickyNote';
@@ -11,8 +12,6 @@ import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useSetting } from '@/stores/hooks';
 import { SPACING } from '@/theme';
-
-import { AddMatchButton, AddPracticeButton } from './AddButtons';
 
 export function WelcomeCard(): ReactNode {
   const { t } = useTranslation();

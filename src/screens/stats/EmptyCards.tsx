@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddMatchButton, AddPracticeButton } from '@/components/controls/AddButtons';
 import { TextButton } from '@/components/controls/TextButton';
 import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/layout/EmptyState';
 import type { KindFilter } from '@/domain/matches/matchFilter';
-
-import { AddMatchButton, AddPracticeButton } from '../home/AddButtons';
 
 interface NoMatchesCardProps {
   kind: KindFilter;

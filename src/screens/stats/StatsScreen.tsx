@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AddMatchButton, AddPracticeButton } from '@/components/controls/AddButtons';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ScrollContent } from '@/components/layout/ScrollContent';
@@ -15,7 +16,6 @@ import { SPACING } from '@/theme';
 
 import { PeriodNavigation } from './PeriodNavigation';
 import { StatsCards } from './StatsCards';
-import { AddMatchButton, AddPracticeButton } from '../home/AddButtons';
 
 export function StatsScreen(): ReactNode {
   const { t } = useTranslation();

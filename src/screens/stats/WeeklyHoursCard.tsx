@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
 import type { ChartPoint } from '@/components/charts/chartLayout';
+import { Caption } from '@/components/display/Caption';
 import { MINUTES_PER_HOUR } from '@/domain/dates';
 import type { PracticeStatistics } from '@/domain/statistics/practiceStatistics';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { joinDetails } from '@/i18n/textFormatters';
-import { Caption } from '@/components/display/Caption';
 
 import { ChartCard } from './ChartCard';
 import { useBucketLabels } from './useBucketLabels';

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
+import { CardHeading } from '@/components/layout/CardHeading';
 import { DividedRows } from '@/components/lists/DividedRows';
 import { toLocalDate } from '@/domain/dates';
 import { useFormatters } from '@/i18n/FormattersContext';
@@ -18,7 +19,6 @@ import { useStores } from '@/stores/stores';
 import { useSyncStatus } from '@/stores/useSyncStatus';
 import { SPACING } from '@/theme';
 
-import { CardHeading } from './CardHeading';
 import { TransferProgress } from './TransferProgress';
 import { useFailureText } from './useFailureText';
 import { useSyncSummary } from './useSyncSummary';

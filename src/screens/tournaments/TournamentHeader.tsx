@@ -23,7 +23,10 @@ export function TournamentHeader({ tournament }: { tournament: Tournament }): Re
     <View style={styles.header}>
       <Avatar icon={Trophy} tone="tertiary" size="large" />
       <View style={styles.texts}>
-        <Text variant={tournament.name.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'header'} role="heading">
+        <Text
+          variant={tournament.name.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'header'}
+          role="heading"
+        >
           {tournament.name}
         </Text>
         <Text variant="label" color="onSurfaceVariant">

@@ -7,7 +7,7 @@ import {
   type EntryError,
 } from '@/domain/backup/entryValidation';
 import { timestampSchema } from '@/domain/backup/fieldSchemas';
-import type { JournalEntry } from '@/domain/backup/journalEntries';
+import type { JournalEntry } from '@/domain/records';
 import type { PickedFile } from '@/services/types';
 
 import {

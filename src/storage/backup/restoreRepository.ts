@@ -1,6 +1,4 @@
-import type { JournalEntry } from '@/domain/backup/journalEntries';
 import {
-  getRecordKey,
   listRestoreChanges,
   planRestore,
   type RestoreOptions,
@@ -8,7 +6,7 @@ import {
   type StoredVersion,
   type StoredVersions,
 } from '@/domain/backup/restorePlan';
-import { RECORD_TYPES, type Change } from '@/domain/records';
+import { getRecordKey, RECORD_TYPES, type Change, type JournalEntry } from '@/domain/records';
 import type { SqlConnection } from '@/services/types';
 
 import type { Database } from '../database';

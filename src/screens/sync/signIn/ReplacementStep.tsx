@@ -2,15 +2,12 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
-import { StickyNote } from '@/components/display/StickyNote';
-import { Text } from '@/components/display/Text';
+import { FigureNotes } from '@/components/display/FigureNotes';
 import { ErrorMessage } from '@/components/forms/ErrorMessage';
 import { useJournalExport } from '@/screens/backup/useJournalExport';
-import { SPACING } from '@/theme';
 
 import { StepLayout } from './StepLayout';
 import { useLocalRecordCount } from './useLocalRecordCount';
@@ -53,20 +50,18 @@ export function ReplacementStep({
         </ButtonRow>
       }
     >
-      <View style={styles.counts}>
-        <StickyNote style={styles.count}>
-          <Text variant="scriptLabel">{t('sync.replace.local')}</Text>
-          <Text variant="scriptHeading">
-            {t('sync.replace.entries', { count: localRecordCount })}
-          </Text>
-        </StickyNote>
-        <StickyNote color="primaryContainer" rotationDegrees={1} style={styles.count}>
-          <Text variant="scriptLabel">{t('sync.replace.cloud')}</Text>
-          <Text variant="scriptHeading">
-            {t('sync.replace.entries', { count: cloudRecordCount })}
-          </Text>
-        </StickyNote>
-      </View>
+      <FigureNotes
+        figures={[
+          {
+            label: t('sync.replace.local'),
+            value: t('sync.replace.entries', { count: localRecordCount }),
+          },
+          {
+            label: t('sync.replace.cloud'),
+            value: t('sync.replace.entries', { count: cloudRecordCount }),
+          },
+        ]}
+      />
       {cloudRecordCount === 0 && <ErrorMessage message={t('sync.replace.emptyCloud')} />}
       <Button
         label={t('sync.exportFirst')}
@@ -79,8 +74,3 @@ export function ReplacementStep({
     </StepLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginVertical: SPACING.xs },
-  count: { flexGrow: 1, minWidth: '45%' },
-});

@@ -6,11 +6,11 @@ import { Text } from '@/components/display/Text';
 import { ErrorMessage } from '@/components/forms/ErrorMessage';
 import { KeyboardLayout } from '@/components/forms/KeyboardLayout';
 import { Card } from '@/components/layout/Card';
+import { CardHeading } from '@/components/layout/CardHeading';
 import { Footer } from '@/components/layout/Footer';
 import type { Failure } from '@/sync/failures';
 import type { Tone } from '@/theme';
 
-import { CardHeading } from '../CardHeading';
 import { useFailureText } from '../useFailureText';
 
 interface StepLayoutProps extends PropsWithChildren {

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/controls/Button';
+import { Button } from './Button';
 
 export function AddMatchButton(): ReactNode {
   const { t } = useTranslation();

@@ -2,28 +2,34 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/display/IconTile';
-import { Text } from '@/components/display/Text';
 import { SPACING, type Tone } from '@/theme';
+
+import { Caption } from '../display/Caption';
+import { IconTile } from '../display/IconTile';
+import { Text } from '../display/Text';
 
 interface CardHeadingProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
+  subtitle?: string;
 }
 
-export function CardHeading({ icon, tone, title }: CardHeadingProps): ReactNode {
+export function CardHeading({ icon, tone, title, subtitle }: CardHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} />
-      <Text variant="header" role="heading" aria-live="polite" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant={subtitle ? 'section' : 'header'} role="heading" aria-live="polite">
+          {title}
+        </Text>
+        <Caption>{subtitle}</Caption>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  texts: { flex: 1 },
 });

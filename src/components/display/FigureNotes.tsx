@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme';
+
+import { StickyNote } from './StickyNote';
+import { Text } from './Text';
+
+interface Figure {
+  label: string;
+  value: string;
+}
+
+interface FigureNotesProps {
+  figures: readonly [Figure, Figure];
+  /** Makes both notes yellow, because a blue one has the color of the tinted background. */
+  isOnTintedBackground?: boolean;
+}
+
+/** Two figures on sticky notes side by side, which stack when they do not fit. */
+export function FigureNotes({ figures, isOnTintedBackground }: FigureNotesProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }, index) => (
+        <StickyNote
+          key={label}
+          color={index === 0 || isOnTintedBackground ? 'noteSurface' : 'primaryContainer'}
+          rotationDegrees={index === 0 ? -1.5 : 1.5}
+          style={styles.note}
+        >
+          <Text variant="scriptLabel">{label}</Text>
+          <Text variant="scriptFigure">{value}</Text>
+        </StickyNote>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  note: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: SPACING.sm },
+});
