@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const backup: Translation<typeof source> = {
   title: 'Export und Import',
   systemBackupNote:
-    'Das Backup deines Handys (iCloud oder Google) enthält dein Tagebuch nicht. Sichere es per Sync oder Export.',
+    'Das Backup deines Handys (iCloud oder Google) enthält dein Tagebuch nicht. Sichere es per Synchronisierung oder Export.',
   export: {
     title: 'Exportieren',
     last: 'Letzter Export: {{date}}',
@@ -18,14 +18,13 @@ export const backup: Translation<typeof source> = {
       'Dein Tagebuch ist unverändert. Prüfe den freien Speicher und versuche es erneut.',
     oversizedTitle: 'Zu groß für den Import',
     oversizedMessage:
-      'Die Datei enthält dein ganzes Tagebuch, aber Rallybook kann sie nicht wiederherstellen: Die Grenze liegt bei {{MAX_BACKUP_MEGABYTES}} MB und {{MAX_BACKUP_RECORD_COUNT, number}} Einträgen.',
+      'Die Datei enthält dein ganzes Tagebuch, aber Rallybook kann sie nicht importieren: Die Grenze liegt bei {{MAX_BACKUP_MEGABYTES}} MB und {{MAX_BACKUP_RECORD_COUNT, number}} Einträgen.',
     oversizedAction: 'Trotzdem exportieren',
   },
   restore: {
-    title: 'Wiederherstellen',
+    title: 'Importieren',
     subtitle: 'Es wird nichts gelöscht',
-    description:
-      'Importiere eine exportierte Datei in dieses Tagebuch. Du siehst vorher, was sich ändert.',
+    description: 'Übernimm einen Export in dieses Tagebuch. Du siehst vorher, was sich ändert.',
     emptyTitle: 'Hol dein Tagebuch zurück',
     emptyMessage:
       'Wähle die Datei, die du aus Rallybook exportiert hast. Ihr Name beginnt mit „rallybook“.',

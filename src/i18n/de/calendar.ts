@@ -83,12 +83,12 @@ export const calendar: Translation<typeof source> = {
     },
   },
   deletion: {
-    title: 'Diese Planung löschen?',
+    title: 'Diesen Termin löschen?',
     message:
-      'Sie verschwindet samt Erinnerung aus dem Kalender. Das lässt sich nicht rückgängig machen.',
+      'Er verschwindet samt Erinnerung aus dem Kalender. Das lässt sich nicht rückgängig machen.',
     tournamentMessage:
       'Uhrzeit, Erinnerung und Notizen werden gelöscht. Das Turnier und seine Spiele bleiben.',
-    done_one: 'Planung gelöscht',
+    done_one: 'Termin gelöscht',
     done_other: '{{count}} Termine gelöscht',
   },
 };

@@ -11,13 +11,13 @@ export const categories: Translation<typeof source> = {
   renameTitle: 'Übung umbenennen',
   namePlaceholder: 'Zum Beispiel Falkenberg',
   introduction: 'Fehlt eine Übung? Lege deine eigene an und wähle sie beim nächsten Training aus.',
-  practiceCount_one: '{{count}} Einheit',
-  practiceCount_other: '{{count, number}} Einheiten',
+  practiceCount_one: '{{count}} Training',
+  practiceCount_other: '{{count, number}} Trainings',
   unused: 'Noch nicht verwendet',
   rename: 'Umbenennen',
   archive: {
     label: 'Archivieren',
-    description: 'Wird nicht mehr angeboten, bleibt aber in früheren Einträgen.',
+    description: 'Wird nicht mehr angeboten, bleibt aber in früheren Trainings.',
     done: 'Übung archiviert',
   },
   restore: {

@@ -17,7 +17,7 @@ export const goals: Translation<typeof source> = {
     matches: 'Spiele',
     wins: 'Siege',
     officialMatches: 'Wettkämpfe',
-    practiceSessions: 'Trainingseinheiten',
+    practiceSessions: 'Trainings',
     practiceHours: 'Trainingsstunden',
   },
   currentTitle: {
@@ -32,8 +32,8 @@ export const goals: Translation<typeof source> = {
     wins_other: '{{count}} Siege',
     officialMatches_one: '{{count}} Wettkampf',
     officialMatches_other: '{{count}} Wettkämpfe',
-    practiceSessions_one: '{{count}} Einheit',
-    practiceSessions_other: '{{count}} Einheiten',
+    practiceSessions_one: '{{count}} Training',
+    practiceSessions_other: '{{count}} Trainings',
   },
   invitation: { title: 'Ziel setzen', message: 'Spiele, Siege oder Trainingszeit' },
   empty: {
@@ -69,7 +69,7 @@ export const goals: Translation<typeof source> = {
   repetition: {
     action: 'Für {{period}} wiederholen',
     existing: 'Für {{period}} erneut gesetzt',
-    failed: 'Speichern fehlgeschlagen. Prüfe den freien Speicher und versuche es noch einmal.',
+    failed: 'Speichern fehlgeschlagen. Prüfe den freien Speicher und versuche es erneut.',
   },
   form: {
     newTitle: 'Neues Ziel',

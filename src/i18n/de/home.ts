@@ -6,7 +6,7 @@ export const home: Translation<typeof source> = {
   record: 'Siege : Niederlagen',
   noMatches: 'Noch kein Ergebnis in diesem Monat',
   practiceTime: 'Trainingszeit',
-  sessions: 'Einheiten',
+  sessions: 'Trainings',
   sessionCount: '{{sessionCount}}',
   welcome: {
     title: 'Willkommen bei Rallybook',
@@ -14,7 +14,7 @@ export const home: Translation<typeof source> = {
     message: 'Trage ein Training oder ein Spiel ein, dann siehst du hier deinen Monat.',
     privacy: 'Kein Konto nötig.\nDein Tagebuch bleibt auf diesem Handy.',
     returning: 'Du hast Rallybook schon genutzt?',
-    restore: 'Wiederherstellen',
+    restore: 'Importieren',
     signIn: 'Anmelden',
   },
 };

@@ -6,12 +6,12 @@ export const matchForm: Translation<typeof source> = {
   editTitle: 'Spiel ändern',
   saved: 'Spiel gespeichert',
   saveAndAddNext: 'Speichern und weiter',
-  draftRestored: 'Hier ist das Spiel, das du gerade eingetragen hast.',
+  draftRestored: 'Dein angefangener Eintrag ist wieder da.',
   notesPlaceholder: 'Was hat geklappt? Was probierst du nächstes Mal?',
   teamConversion: {
     title: 'Mannschaftskampf ersetzen?',
     message:
-      'Nur dieses Spiel bleibt erhalten. Die Teamnamen und die übrigen Ergebnisse werden gelöscht.',
+      'Nur dieses Spiel bleibt erhalten. Die Mannschaftsnamen und die übrigen Ergebnisse werden gelöscht.',
     confirm: 'Ersetzen',
   },
   players: {
@@ -51,7 +51,7 @@ export const matchForm: Translation<typeof source> = {
     remove: 'Satz {{number}} entfernen',
     menu: 'Optionen',
     menuTitle: 'Ergebnis eintragen',
-    enterText: 'Sätze tippen oder einfügen',
+    enterText: 'Eintippen oder einfügen',
     enterPoints: 'Punkte je Satz',
     enterTotals: 'Nur Satzergebnis',
     enterTotalsHint: 'Wenn du das 3:1 noch weißt, aber nicht die Punkte',
@@ -137,7 +137,7 @@ export const matchForm: Translation<typeof source> = {
     moveDown: 'Nach unten',
     remove: 'Entfernen',
     removalTitle: 'Spiel {{number}} entfernen?',
-    removalMessage: 'Die eingetragenen Spieler und Sätze werden mit entfernt.',
+    removalMessage: 'Die eingetragenen Spieler und Sätze werden ebenfalls entfernt.',
     unlistedTitle: 'Weitere Spiele der Mitspieler',
     unlistedHint: 'Zähle nur Spiele, die oben nicht stehen.',
     unlistedWins: 'Siege',

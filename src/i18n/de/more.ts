@@ -5,7 +5,7 @@ export const more: Translation<typeof source> = {
   profile: {
     title: 'Mein Profil',
     create: 'Name und Spielertyp eintragen',
-    edit: 'Profil bearbeiten',
+    edit: 'Profil ändern',
   },
   language: {
     title: 'Sprache',
@@ -34,8 +34,8 @@ export const more: Translation<typeof source> = {
       text: 'Die App enthält keine Werbung, keine Nutzungsanalyse und keine Absturzberichte.',
     },
     sync: {
-      title: 'Sync ist freiwillig',
-      text: 'Meldest du dich für Sync an, speichert der Server deine E-Mail-Adresse und eine Kopie deines Tagebuchs, auch deine Notizen zu anderen Spielern. Die Kopie ist nicht Ende-zu-Ende-verschlüsselt. Löschst du dein Konto, wird beides gelöscht.',
+      title: 'Synchronisierung ist freiwillig',
+      text: 'Meldest du dich zum Synchronisieren an, speichert der Server deine E-Mail-Adresse und eine Kopie deines Tagebuchs, auch deine Notizen zu anderen Spielern. Die Kopie ist nicht Ende-zu-Ende-verschlüsselt. Löschst du dein Konto, wird beides gelöscht.',
     },
     sharing: {
       title: 'Du entscheidest, was du teilst',

@@ -22,7 +22,7 @@ export const players: Translation<typeof source> = {
     longPips: 'Lange Noppen',
     antiSpin: 'Anti',
   },
-  add: 'Spieler hinzufügen',
+  add: 'Neuer Spieler',
   search: 'Name oder Verein',
   record: '{{wins}} gewonnen, {{losses}} verloren',
   empty: {
@@ -37,7 +37,7 @@ export const players: Translation<typeof source> = {
       notesPlaceholder: 'Dein Holz, Schwammstärke, letzter Belagwechsel',
     },
     other: {
-      title: 'Spieler bearbeiten',
+      title: 'Spieler ändern',
       saved: 'Spieler gespeichert',
       notesPlaceholder: 'Aufschläge, Schwächen, was funktioniert hat',
     },

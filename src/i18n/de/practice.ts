@@ -12,7 +12,7 @@ export const practice: Translation<typeof source> = {
   locationPlaceholder: 'Halle oder Verein',
   form: {
     newTitle: 'Neues Training',
-    editTitle: 'Training bearbeiten',
+    editTitle: 'Training ändern',
     repeatLast: 'Wie beim letzten Training',
     activities: 'Was hast du geübt?',
     showAll: 'Alle Übungen anzeigen',

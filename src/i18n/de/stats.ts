@@ -22,20 +22,21 @@ export const stats: Translation<typeof source> = {
       defender: 'Gegen Abwehrspieler tust du dich am schwersten.',
       'pips-hitter': 'Gegen Noppen-Angreifer tust du dich am schwersten.',
     },
-    noWeakest: 'Noch keine Schwäche erkennbar. Dafür braucht es fünf Spiele gegen einen Typ.',
-    noKnownStyle: 'Trag bei deinen Gegnern den Spielertyp ein, um zu sehen, wer dir nicht liegt.',
+    noWeakest:
+      'Noch keine Schwäche erkennbar. Dafür braucht es fünf Spiele gegen denselben Spielertyp.',
+    noKnownStyle: 'Trage bei deinen Gegnern den Spielertyp ein, um zu sehen, wer dir nicht liegt.',
   },
   trend: { month: 'Siegquote pro Monat', year: 'Siegquote pro Jahr' },
   closeGames: {
     title: 'Wenn es eng wird',
     deciding: 'Entscheidungssätze',
-    deuce: 'Sätze nach 10:10',
+    deuce: 'Verlängerungen',
     none: 'Keine gespielt',
   },
   weeklyHours: {
     title: 'Training pro Woche',
-    sessionCount_one: '{{count}} Einheit',
-    sessionCount_other: '{{count}} Einheiten',
+    sessionCount_one: '{{count}} Training',
+    sessionCount_other: '{{count}} Trainings',
     average: 'Ø {{hours}} pro Woche',
     barMeaning: {
       month: 'Jeder Balken zeigt den Wochenschnitt eines Monats.',
@@ -54,7 +55,7 @@ export const stats: Translation<typeof source> = {
   partner: { title: 'Doppelpartner', seeAll: 'Alle Doppelpartner anzeigen' },
   firstUse: {
     title: 'Noch keine Statistik',
-    message: 'Trag ein Spiel oder ein Training ein, dann siehst du hier Siegquoten und Stunden.',
+    message: 'Trage ein Spiel oder ein Training ein, dann siehst du hier Siegquoten und Stunden.',
   },
   noMatches: {
     title: 'Noch keine Spiele',
@@ -63,11 +64,11 @@ export const stats: Translation<typeof source> = {
       official: 'Keine Wettkämpfe in diesem Zeitraum',
       practice: 'Keine Trainingsspiele in diesem Zeitraum',
     },
-    message: 'Trag ein Spiel ein, dann siehst du deine Siegquote und wer dir nicht liegt.',
+    message: 'Trage ein Spiel ein, dann siehst du deine Siegquote und wer dir nicht liegt.',
     showAll: 'Alle Spiele anzeigen',
   },
   noPractice: {
     title: 'Kein Training in diesem Zeitraum',
-    message: 'Trag ein Training ein, dann siehst du, wofür du deine Zeit nutzt.',
+    message: 'Trage ein Training ein, dann siehst du, wofür du deine Zeit nutzt.',
   },
 };

@@ -9,7 +9,7 @@ export const sync: Translation<typeof source> = {
   signInAgain: 'Neu anmelden',
   lastSync: 'Zuletzt',
   neverSynced: 'Noch nie',
-  pendingChanges: 'Wartende Änderungen',
+  pendingChanges: 'Offene Änderungen',
   exportFirst: 'Zuerst exportieren',
   lastWriteWins:
     'Bearbeitest du denselben Eintrag auf zwei Handys, bevor sie synchronisiert sind, bleibt die spätere Änderung erhalten.',
@@ -24,7 +24,7 @@ export const sync: Translation<typeof source> = {
     off: 'Ausgeschaltet',
     syncing: 'Synchronisiere …',
     failed: 'Nicht synchron',
-    pending: 'Änderungen warten',
+    pending: 'Änderungen offen',
     synced: 'Alles aktuell',
   },
   switch: {
@@ -43,7 +43,7 @@ export const sync: Translation<typeof source> = {
     server: 'Der Server hat ein Problem. Versuche es später erneut.',
     storage:
       'Speichern auf diesem Handy fehlgeschlagen. Prüfe den freien Speicher und versuche es erneut.',
-    signInRequired: 'Deine Anmeldung ist abgelaufen. Dein Tagebuch ist weiter auf diesem Handy.',
+    signInRequired: 'Deine Anmeldung ist abgelaufen. Dein Tagebuch ist weiterhin auf diesem Handy.',
     rejectedChanges: 'Der Server hat einige Einträge abgelehnt. Sie sind nur auf diesem Handy.',
     invalidEmail: 'An diese Adresse kann kein Code gesendet werden. Prüfe die Schreibweise.',
     invalidCode: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',

@@ -44,7 +44,7 @@ export const calendar: Translation<typeof source> = {
     thisWeek: 'Cette semaine',
     nextWeek: 'La semaine prochaine',
     emptyTitle: 'Rien de prévu',
-    emptyMessage: 'Planifiez vos entraînements et vos tournois, et recevez un rappel avant chacun.',
+    emptyMessage: 'Planifiez vos séances et vos tournois pour recevoir un rappel à temps.',
     invitation: 'Planifiez une séance ou un tournoi',
   },
   form: {
@@ -56,7 +56,7 @@ export const calendar: Translation<typeof source> = {
       training: 'Que voulez-vous travailler ?',
       tournament: 'Pointage, trajet, affaires à emporter',
     },
-    saved: 'Enregistré dans le calendrier',
+    saved: 'Enregistré dans l’agenda',
   },
   repeat: {
     label: 'Répétition',
@@ -84,9 +84,9 @@ export const calendar: Translation<typeof source> = {
   },
   deletion: {
     title: 'Supprimer cet événement ?',
-    message: 'Il disparaît du calendrier, avec son rappel. Cette action est définitive.',
+    message: 'Il sera retiré de l’agenda, avec son éventuel rappel. Cette action est définitive.',
     tournamentMessage:
-      'L’heure, le rappel et les notes sont supprimés. Le tournoi et ses matchs sont conservés.',
+      'L’heure, le rappel et les notes seront supprimés. Le tournoi et ses matchs sont conservés.',
     done_one: 'Événement supprimé',
     done_other: '{{count}} séances supprimées',
   },

@@ -49,9 +49,9 @@ export const goals: Translation<typeof source> = {
     dayCount_one: '{{count}} jour',
     dayCount_other: '{{count}} jours',
     pace: {
-      daily: 'Avec {{amount}} par jour, vous y êtes.',
-      weekly: 'Avec {{amount}} par semaine, vous y êtes.',
-      interval: 'Avec {{amount}} tous les {{dayCount}} jours, vous y êtes.',
+      daily: 'Avec {{amount}} par jour, vous y arriverez.',
+      weekly: 'Avec {{amount}} par semaine, vous y arriverez.',
+      interval: 'Avec {{amount}} tous les {{dayCount}} jours, vous y arriverez.',
     },
     shortfall: 'Il vous a manqué {{amount}}.',
   },

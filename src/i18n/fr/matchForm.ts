@@ -11,7 +11,7 @@ export const matchForm: Translation<typeof source> = {
   teamConversion: {
     title: 'Remplacer la rencontre ?',
     message:
-      'Seul ce match est conservé. Les noms des équipes et les autres résultats sont supprimés.',
+      'Seul ce match est conservé. Les noms des équipes et les autres résultats seront supprimés.',
     confirm: 'Remplacer',
   },
   players: {
@@ -58,7 +58,7 @@ export const matchForm: Translation<typeof source> = {
     retired: 'Abandon',
     retiredHint: 'Un camp a abandonné en cours de match',
     walkover: 'Forfait',
-    walkoverHint: 'Non joué, et hors du taux de victoire',
+    walkoverHint: 'Non joué, exclu du taux de victoire',
     playedNormally: 'Joué normalement',
     totals: { my: 'Manches gagnées', their: 'Manches perdues' },
     winner: 'Qui a gagné ?',
@@ -67,9 +67,9 @@ export const matchForm: Translation<typeof source> = {
   gameErrors: {
     missingScore: 'Saisissez les points des deux camps.',
     outOfRange: 'Les points sont des entiers de 0 à 99.',
-    belowWinningScore: 'Il faut au moins 11 points pour gagner une manche.',
+    belowWinningScore: 'Il faut au moins 11 points pour gagner une manche.',
     marginTooSmall: 'À partir de 10–10, il faut deux points d’écart.',
-    pastEndOfGame: 'La manche a fini plus tôt : à 11, ou à deux points d’écart après 10–10.',
+    pastEndOfGame: 'Une manche s’arrête à 11, ou à deux points d’écart après 10–10.',
     matchAlreadyDecided: 'Match déjà terminé avant cette manche.',
   },
   scoreText: {
@@ -78,8 +78,8 @@ export const matchForm: Translation<typeof source> = {
     hint: 'Vos points d’abord. La notation de la feuille de match marche aussi : 08 -09 05.',
     apply: 'Utiliser ces scores',
     invalidToken:
-      'Impossible de lire « {{token}} ». Écrivez toutes les manches comme 11-8, ou toutes en abrégé.',
-    tooManyGames: 'Un match compte au plus {{maxCount}} manches. Écrivez chacune comme 11-8.',
+      'Impossible de lire « {{token}} ». Écrivez toutes les manches sous la forme 11-8, ou toutes en abrégé.',
+    tooManyGames: 'Un match compte au plus {{maxCount}} manches. Écrivez-les sous la forme 11-8.',
   },
   keypad: {
     label: 'Pavé des scores',
@@ -97,7 +97,7 @@ export const matchForm: Translation<typeof source> = {
     draw: 'Match nul {{score}}',
     own: {
       leading: 'Vous menez {{score}}',
-      trailing: 'En retard {{score}}',
+      trailing: 'Mené {{score}}',
       win: 'Victoire {{score}}',
       loss: 'Défaite {{score}}',
     },
@@ -130,13 +130,13 @@ export const matchForm: Translation<typeof source> = {
     addTeammate: 'Partie d’un coéquipier',
     emptyHint:
       'Ajoutez vos parties. Listez aussi celles de vos coéquipiers, ou comptez-les ci-dessous.',
-    changeTo: { singles: 'Changer en simple', doubles: 'Changer en double' },
+    changeTo: { singles: 'Passer en simple', doubles: 'Passer en double' },
     teammatePlayed: 'Jouée par un coéquipier',
     moveUp: 'Monter',
     moveDown: 'Descendre',
     remove: 'Retirer',
     removalTitle: 'Retirer la partie {{number}} ?',
-    removalMessage: 'Ses joueurs et ses scores sont aussi retirés.',
+    removalMessage: 'Ses joueurs et ses scores seront aussi retirés.',
     unlistedTitle: 'Autres résultats de l’équipe',
     unlistedHint: 'Ne comptez que les parties absentes de la liste.',
     unlistedWins: 'Parties gagnées',

@@ -24,7 +24,7 @@ export const players: Translation<typeof source> = {
   },
   add: 'Ajouter un joueur',
   search: 'Nom ou club',
-  record: 'victoires {{wins}}, défaites {{losses}}',
+  record: 'Victoires : {{wins}}, défaites : {{losses}}',
   empty: {
     title: 'Pas encore de joueur',
     message: 'Notez le jeu de vos adversaires et relisez leur fiche avant le prochain match.',

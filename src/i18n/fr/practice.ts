@@ -19,14 +19,14 @@ export const practice: Translation<typeof source> = {
     showFewer: 'Voir moins',
     itemMinutes: 'Minutes par exercice',
     optional: 'Facultatif',
-    itemTotal: '{{enteredMin}} sur {{durationMin}} min',
+    itemTotal: '{{enteredMin}} sur {{durationMin}} min',
     minutesOf: '{{name}}, minutes',
     notesPlaceholder: 'Ce qui a marché, ce qui reste à travailler',
     saved: 'Séance enregistrée',
   },
   longDuration: {
     title: 'Une séance de {{duration}} ?',
-    message: 'C’est plus de 12 heures. Vérifiez la durée avant d’enregistrer.',
+    message: 'C’est plus de 12 heures. Vérifiez la durée avant d’enregistrer.',
     confirm: 'Enregistrer quand même',
   },
   detail: {

@@ -6,8 +6,8 @@ export const stats: Translation<typeof source> = {
   period: { month: 'Mois', year: 'Année', all: 'Depuis le début' },
   chartSummary: '{{title}}. {{values}}',
   overallRecord: '{{record}} au total',
-  teamDrawCount_one: '{{count}} nul par équipes',
-  teamDrawCount_other: '{{count}} nuls par équipes',
+  teamDrawCount_one: '{{count}} rencontre nulle',
+  teamDrawCount_other: '{{count}} rencontres nulles',
   matchCount_one: '{{count}} match',
   matchCount_other: '{{count}} matchs',
   ownMatches: {
@@ -47,14 +47,14 @@ export const stats: Translation<typeof source> = {
     total: 'au total',
     more: '{{categoryCount}} autres exercices',
     other: 'Autre',
-    showAll: 'Afficher tous les exercices',
-    showFewer: 'Afficher moins',
+    showAll: 'Voir tous les exercices',
+    showFewer: 'Voir moins',
   },
   opponent: { title: 'Adversaires', seeAll: 'Voir tous les adversaires' },
   partner: { title: 'Partenaires de double', seeAll: 'Voir tous les partenaires' },
   firstUse: {
     title: 'Pas encore de stats',
-    message: 'Notez un match ou un entraînement pour voir ici vos taux de victoire et vos heures.',
+    message: 'Notez un match ou une séance pour voir ici vos taux de victoire et vos heures.',
   },
   noMatches: {
     title: 'Pas encore de match',
@@ -64,10 +64,10 @@ export const stats: Translation<typeof source> = {
       practice: 'Aucun match d’entraînement sur cette période',
     },
     message: 'Notez un match pour voir votre taux de victoire et les styles qui vous gênent.',
-    showAll: 'Afficher tous les matchs',
+    showAll: 'Voir tous les matchs',
   },
   noPractice: {
-    title: 'Aucun entraînement sur cette période',
-    message: 'Notez un entraînement pour voir à quoi vous consacrez vos heures.',
+    title: 'Aucune séance sur cette période',
+    message: 'Notez une séance pour voir à quoi vous consacrez vos heures.',
   },
 };

@@ -54,7 +54,7 @@ export const sync: Translation<typeof source> = {
     email: {
       heading: 'Sans mot de passe',
       message:
-        'Vous recevez un code à six chiffres par e-mail. La première connexion crée votre compte.',
+        'Vous recevrez un code à six chiffres par e-mail. La première connexion crée votre compte.',
       label: 'Adresse e-mail',
       privacy:
         'Le serveur conserve votre adresse et une copie de votre journal, uniquement pour la synchro. Vous pouvez les supprimer à tout moment.',
@@ -126,7 +126,7 @@ export const sync: Translation<typeof source> = {
     label: 'Supprimer toutes les données',
     title: 'Supprimer toutes les données ?',
     message:
-      'Toutes les entrées et tous les rappels de ce téléphone seront supprimés. Cette action est irréversible.',
+      'Toutes les entrées et tous les rappels de ce téléphone seront supprimés. Cette action est définitive.',
     signedInMessage:
       'Toutes les entrées et tous les rappels de ce téléphone seront supprimés, et votre session sera fermée. La copie dans le cloud reste, et revient à la prochaine connexion.',
     pending_one: '{{count, number}} modification n’est pas encore dans le cloud et serait perdue.',

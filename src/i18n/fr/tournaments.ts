@@ -53,11 +53,11 @@ export const tournaments: Translation<typeof source> = {
   },
   deletion: {
     title: 'Supprimer « {{name}} » ?',
-    message: 'Il sera retiré du calendrier, avec son éventuel rappel. Cette action est définitive.',
+    message: 'Il sera retiré de l’agenda, avec son éventuel rappel. Cette action est définitive.',
     messageWithMatches_one:
-      'Son match reste dans votre journal. Le tournoi sera retiré du calendrier, avec son éventuel rappel.',
+      'Son match reste dans votre journal. Le tournoi sera retiré de l’agenda, avec son éventuel rappel.',
     messageWithMatches_other:
-      'Ses {{count}} matchs restent dans votre journal. Le tournoi sera retiré du calendrier, avec son éventuel rappel.',
+      'Ses {{count}} matchs restent dans votre journal. Le tournoi sera retiré de l’agenda, avec son éventuel rappel.',
     done: 'Tournoi supprimé',
   },
 };

@@ -95,7 +95,7 @@ export const backup: TranslationWithoutSingular<typeof source> = {
         '途中で切れているか、内容が書き換えられています。もう一度この端末にコピーするか、書き出し直してください。',
     },
     newer: {
-      title: 'アプリを更新してください',
+      title: 'Rallybookを更新してください',
       message:
         'このファイルは新しいバージョンのRallybookで作成されました。更新してから、もう一度お試しください。',
     },

@@ -28,7 +28,7 @@ export const calendar: TranslationWithoutSingular<typeof source> = {
   day: {
     nothingLogged: 'この日の記録はありません。',
     nothingPlanned: 'この日の予定はまだありません。',
-    nothingForFilter: 'この日に条件に合う記録はありません。',
+    nothingForFilter: 'この日は条件に合う記録はありません。',
     showMore: 'さらに表示',
   },
   status: {

@@ -26,7 +26,7 @@ export const categories: TranslationWithoutSingular<typeof source> = {
   changeFailed: '保存できませんでした。内容は変更されていません。',
   deletion: {
     title: '「{{name}}」を削除しますか？',
-    message: 'このメニューを使った練習はありません。この操作は取り消せません。',
+    message: 'このメニューを使った練習はありません。元には戻せません。',
     done: 'メニューを削除しました',
   },
   groups: {

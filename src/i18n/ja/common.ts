@@ -41,14 +41,14 @@ export const common: TranslationWithoutSingular<typeof source> = {
   failure: {
     database: {
       title: '記録を開けませんでした',
-      message: 'データは削除されていません。端末の空き容量を確認して、もう一度お試しください。',
+      message: '記録は削除されていません。端末の空き容量を確認して、もう一度お試しください。',
     },
     newerDatabase: {
       title: 'Rallybookを更新してください',
       message: 'この記録は新しいバージョンで保存されています。アプリを更新すると開けます。',
     },
     render: {
-      title: 'ネットにかかりました',
+      title: 'ネットミスです',
       message: 'この画面で問題が発生しました。保存済みの記録は無事です。',
     },
   },

@@ -32,7 +32,7 @@ export const goals: TranslationWithoutSingular<typeof source> = {
   invitation: { title: '目標を立てる', message: '試合数、勝利数、練習時間など' },
   empty: {
     title: '目標を立てましょう',
-    message: '目標を決めると、記録した試合や練習が自動で数えられます。',
+    message: '目標を決めると、記録した試合や練習が自動で集計されます。',
   },
   detail: {
     title: '目標',

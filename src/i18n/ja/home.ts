@@ -12,7 +12,7 @@ export const home: TranslationWithoutSingular<typeof source> = {
     title: 'Rallybookへようこそ',
     heading: '最初のページを書きましょう',
     message: '練習や試合を記録すると、今月のまとめがここに表示されます。',
-    privacy: 'アカウントは不要です。\n記録はこの端末の中だけに。',
+    privacy: 'アカウントは不要です。\n記録は端末内に保存します。',
     returning: '以前にRallybookを使っていましたか？',
     restore: '記録を復元',
     signIn: 'ログイン',

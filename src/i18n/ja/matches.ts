@@ -36,7 +36,7 @@ export const matches: TranslationWithoutSingular<typeof source> = {
   tournamentPickerEmpty: '名前を入力すると、大会やリーグ戦を追加できます。',
   deletion: {
     title: 'この試合を削除しますか？',
-    message: '統計にも数えられなくなります。元には戻せません。',
+    message: '統計の対象から外れます。元には戻せません。',
     done: '試合を削除しました',
   },
   detail: {

@@ -26,7 +26,7 @@ export const players: TranslationWithoutSingular<typeof source> = {
   form: {
     newTitle: '選手を追加',
     own: {
-      title: 'マイプロフィール',
+      title: 'プロフィール',
       saved: 'プロフィールを保存しました',
       notesPlaceholder: 'ラケット、スポンジの厚さ、貼り替えた日など',
     },
@@ -47,7 +47,7 @@ export const players: TranslationWithoutSingular<typeof source> = {
     title: '選手',
     headToHead: '対戦成績',
     asPartner: 'ペアでの戦績',
-    noResults: 'まだ結果がありません',
+    noResults: '結果はまだありません',
     recentMatches: '最近の試合',
     showRecent: '最近の試合のみ',
     addMatch: '試合を記録',
@@ -57,8 +57,8 @@ export const players: TranslationWithoutSingular<typeof source> = {
   deletion: {
     title: '{{name}}を削除しますか？',
     withMatches_other:
-      'この選手の試合が{{count, number}}件あります。試合の記録は残り、「削除された選手」と表示されます。この操作は取り消せません。',
-    noMatches: 'この選手の試合はありません。この操作は取り消せません。',
+      'この選手の試合が{{count, number}}件あります。試合の記録は残り、「削除された選手」と表示されます。元には戻せません。',
+    noMatches: 'この選手の試合はありません。元には戻せません。',
     done: '選手を削除しました',
   },
 };

@@ -42,7 +42,7 @@ export const practice: TranslationWithoutSingular<typeof source> = {
   },
   deletion: {
     title: 'この練習を削除しますか？',
-    message: '練習時間や目標の集計から外れます。この操作は取り消せません。',
+    message: '練習時間や目標の集計から外れます。元には戻せません。',
     done: '練習を削除しました',
   },
 };

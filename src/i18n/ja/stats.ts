@@ -9,7 +9,7 @@ export const stats: TranslationWithoutSingular<typeof source> = {
   teamDrawCount_other: '団体戦の引き分け {{count}}回',
   matchCount_other: '{{count}}試合',
   ownMatches: {
-    title: '自分が出た試合',
+    title: '自分の試合',
     description: '団体戦を含むシングルスとダブルス',
   },
   styles: {
@@ -20,8 +20,8 @@ export const stats: TranslationWithoutSingular<typeof source> = {
       defender: 'いちばん苦手なのはカット主戦型です。',
       'pips-hitter': 'いちばん苦手なのは表ソフト攻撃型です。',
     },
-    noWeakest: '苦手な戦型はまだ見つかっていません。判定には同じ戦型と5試合が必要です。',
-    noKnownStyle: '対戦相手のプロフィールに戦型を登録すると、苦手なタイプがわかります。',
+    noWeakest: '苦手な戦型はまだ見つかっていません。同じ戦型と5試合すると判定できます。',
+    noKnownStyle: '対戦相手の戦型を登録すると、苦手な戦型がわかります。',
   },
   trend: { month: '月別の勝率', year: '年別の勝率' },
   closeGames: {

@@ -10,9 +10,9 @@ export const validation: TranslationWithoutSingular<typeof source> = {
   twoOpponentsRequired: 'ダブルスには対戦相手が2人必要です。',
   partnerRequired: 'ダブルスにはパートナーが必要です。',
   duplicatePlayer: '同じ選手を1試合で2回選ぶことはできません。',
-  gameTotalsInvalid: 'このゲーム数の試合ではありえないゲームカウントです。',
+  gameTotalsInvalid: 'ゲームカウントが、選んだゲーム数と合いません。',
   terminationResultRequired: 'どちらが勝ったか選んでください。',
-  tooManySubMatches: '団体戦の試合数は{{MAX_SUB_MATCH_COUNT}}までです。',
+  tooManySubMatches: '団体戦は最大{{MAX_SUB_MATCH_COUNT}}試合です。',
   scheduledCountInvalid:
     '{{MIN_SCHEDULED_SUB_MATCH_COUNT}}〜{{MAX_SUB_MATCH_COUNT}}の数を入力してください。',
   moreResultsThanScheduled: '結果の数がこの方式の試合数を超えています。',
