@@ -49,7 +49,7 @@ test('check 12: the matches of a deleted player remain and show "Deleted player"
 
   await openProfile('Kenji Mori');
   await pressButton('Delete');
-  expect(screen.getByText(/^2 matches name this player/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This player appears in 2 matches/)).toBeOnTheScreen();
   await pressButton('Delete');
   await pressButton('Back');
   await openTab('Log');

@@ -17,6 +17,8 @@ async function openAccountWithExpiredToken(refreshAdapter?: AxiosAdapter) {
   return { api, tokenStorage, sendRefresh };
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('concurrent 401s share one refresh', async () => {
   const { api, sendRefresh } = await openAccountWithExpiredToken();
 
@@ -41,4 +43,17 @@ test("reports a proxy's error page as a server error", async () => {
   });
 
   await expect(api.pullPage(undefined)).rejects.toMatchObject({ code: 'internal_error' });
+});
+
+test.each([
+  [9999, 'unreachable'],
+  [10_000, 'timeout'],
+])('reports a network error after %i ms as %s', async (durationMs, code) => {
+  const { api } = await openAccountWithExpiredToken(async (config) => {
+    jest.setSystemTime(Date.now() + durationMs);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+  jest.useFakeTimers();
+
+  await expect(api.pullPage(undefined)).rejects.toMatchObject({ code });
 });

@@ -41,6 +41,12 @@ test('a time follows the phone’s 12-hour clock', () => {
   ).toBe('7:05 PM');
 });
 
+test('a range within a month of another year names that year once', () => {
+  expect(createFormatters('ja').formatDateRange({ start: '2026-12-05', end: '2026-12-06' })).toBe(
+    '2026年12月5日〜6日',
+  );
+});
+
 test('a range within one month names the month once', () => {
   expect(createFormatters('de').formatDateRange({ start: '2027-01-30', end: '2027-01-31' })).toBe(
     '30.–31. Jan.',

@@ -28,8 +28,9 @@ export function selectOption(name: Name): Promise<void> {
   return pressElement(screen.getByRole('radio', { name }));
 }
 
+/** On iOS a tab is a button. The tab bar follows the screen's own buttons. */
 export function openTab(name: Name): Promise<void> {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(screen.getAllByRole('button', { name }).at(-1)!);
 }
 
 export async function enterText(label: Name, text: string): Promise<void> {

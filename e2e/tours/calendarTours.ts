@@ -19,6 +19,9 @@ export const CALENDAR_TOURS: Tour[] = [
       await inspectState('home');
       await app.openTab('Calendar');
       await inspectState('today');
+      await app.pressRow(t('common.chooseMonth'));
+      await inspectState('month-picker');
+      await app.pressButton(t('common.close'));
       await selectDay(app, 16);
       await app.scrollDown();
       await inspectState('match-day');

@@ -1,13 +1,7 @@
 import type { Tour } from './tour';
 import { SEASON_RECORD_COUNT } from '../../dev/sampleJournal';
 import type { AppDriver } from '../support/appDriver';
-
-async function enterWithKeypad(app: AppDriver, scores: number[]): Promise<void> {
-  await app.findByRole('textbox', app.t('matchForm.games.score.my', { number: 1 })).click();
-  for (const score of scores) {
-    await app.pressButton(String(score));
-  }
-}
+import { enterWithKeypad } from '../support/matchForm';
 
 async function pickDoublesPlayers(app: AppDriver): Promise<void> {
   const names = { partner: /Yui Sato/, firstOpponent: /Tom Baker/, secondOpponent: /Schneider/ };
@@ -73,9 +67,16 @@ export const MATCH_TOURS: Tour[] = [
         await app.pressButton(t('common.close'));
         await app.pressButton(t('common.back'));
       }
+      // Opens one match twice, the second time through its tournament.
       await app.pressButton(/County League/);
+      await app.pressButton(/^County League/);
+      await app.pressButton(new RegExp(t('matches.teamMatch')));
       await app.pressButton(t('common.delete'));
       await inspectState('delete-dialog');
+      await app.pressButton(t('common.delete'));
+      await app.findText(t('matches.deletion.done')).waitFor();
+      await app.pressButton(t('common.back'));
+      await inspectState('deleted-while-open');
     },
   },
   {

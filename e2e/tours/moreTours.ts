@@ -63,6 +63,12 @@ export const MORE_TOURS: Tour[] = [
       await inspectState('more');
       await app.scrollDown();
       await inspectState('more-end');
+      await app.pressButton(t('sync.deleteAll.label'));
+      await inspectState('delete-all-dialog');
+      await app.pressButton(t('common.cancel'));
+      await app.pressRow(t('sync.title'));
+      await inspectState('sync-introduction');
+      await app.pressButton(t('common.back'));
       await openBackupScreen(app);
       const json = await exportFile(app);
       await inspectState('exported');

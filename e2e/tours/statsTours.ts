@@ -1,6 +1,7 @@
 import type { Tour } from './tour';
 import { SEASON_RECORD_COUNT } from '../../dev/sampleJournal';
 import type { AppDriver } from '../support/appDriver';
+import { addOpponent, enterWithKeypad } from '../support/matchForm';
 
 const TEN_YEAR_RECORD_COUNT = 5000;
 
@@ -14,14 +15,8 @@ function scrollToHeading(app: AppDriver, name: string): Promise<void> {
 async function addWonSingles(app: AppDriver): Promise<void> {
   const { t } = app;
   await app.pressButton(t('common.addMatch'));
-  await app.pressButton(t('matchForm.players.addNew'));
-  await app.enterText(t('common.searchOrAdd'), 'Emma Roy');
-  await app.pressButton(t('common.addNamed', { name: 'Emma Roy' }));
-  for (const number of [1, 2, 3]) {
-    await app.enterText(t('matchForm.games.score.my', { number }), '12');
-    await app.enterText(t('matchForm.games.score.their', { number }), '10');
-  }
-  await app.pressButton(t('common.done'));
+  await addOpponent(app, 'Emma Roy');
+  await enterWithKeypad(app, [12, 10, 11, 5, 11, 6]);
   await app.pressButton(t('common.save'));
 }
 

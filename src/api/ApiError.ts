@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import type { AxiosResponse } from 'axios';
 
 import type { components } from '@/generated/api';
 
@@ -21,9 +21,12 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-export function toApiError({ code, response }: AxiosError<ErrorResponse | undefined>): ApiError {
+export function toApiError(
+  response: AxiosResponse<ErrorResponse | undefined> | undefined,
+  hasTimedOut: boolean,
+): ApiError {
   if (!response) {
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable');
+    return new ApiError(hasTimedOut ? 'timeout' : 'unreachable');
   }
   const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
   // The error page of a proxy has no code.

@@ -38,6 +38,10 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
   return Math.round(dayjs(end).diff(start, 'day', true));
 }
 
+export function countRangeDays({ start, end }: DateRange): number {
+  return countDaysBetween(start, end) + 1;
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   return dayjs(date).day();
 }

@@ -76,6 +76,10 @@ export function hasSameName(first: string, second: string): boolean {
   return normalizeSearchText(first) === normalizeSearchText(second);
 }
 
+export function collapseSpaces(text: string): string {
+  return text.trim().replace(/ +/g, ' ');
+}
+
 /** Trims `text`. Blank text becomes `undefined`, which omits the field from the stored record. */
 export function toOptionalText(text: string): string | undefined {
   return text.trim() || undefined;

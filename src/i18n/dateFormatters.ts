@@ -25,7 +25,7 @@ type DateStyle = 'heading' | 'long' | 'short' | 'shortWithWeekday' | 'month' | '
 type YearDisplay = 'auto' | 'always' | 'never';
 
 type DatePatterns = Record<DateStyle, [withoutYear: string, withYear: string]> & {
-  rangeInOneMonth: [start: string, end: string];
+  rangeInOneMonth: Record<'withoutYear' | 'withYear', [start: string, end: string]>;
 };
 
 const DAY_FIRST_PATTERNS: DatePatterns = {
@@ -35,7 +35,7 @@ const DAY_FIRST_PATTERNS: DatePatterns = {
   shortWithWeekday: ['ddd D MMM', 'ddd D MMM YYYY'],
   month: ['MMMM', 'MMMM YYYY'],
   shortMonth: ['MMM', 'MMM YYYY'],
-  rangeInOneMonth: ['D', 'D MMM'],
+  rangeInOneMonth: { withoutYear: ['D', 'D MMM'], withYear: ['D', 'D MMM YYYY'] },
 };
 
 const US_PATTERNS: DatePatterns = {
@@ -44,7 +44,7 @@ const US_PATTERNS: DatePatterns = {
   long: ['MMMM D', 'MMMM D, YYYY'],
   short: ['MMM D', 'MMM D, YYYY'],
   shortWithWeekday: ['ddd, MMM D', 'ddd, MMM D, YYYY'],
-  rangeInOneMonth: ['MMM D', 'D'],
+  rangeInOneMonth: { withoutYear: ['MMM D', 'D'], withYear: ['MMM D', 'D, YYYY'] },
 };
 
 const PATTERNS: Record<Language, DatePatterns> = {
@@ -56,7 +56,7 @@ const PATTERNS: Record<Language, DatePatterns> = {
     long: ['D. MMMM', 'D. MMMM YYYY'],
     short: ['D. MMM', 'D. MMM YYYY'],
     shortWithWeekday: ['ddd, D. MMM', 'ddd, D. MMM YYYY'],
-    rangeInOneMonth: ['D.', 'D. MMM'],
+    rangeInOneMonth: { withoutYear: ['D.', 'D. MMM'], withYear: ['D.', 'D. MMM YYYY'] },
   },
   ja: {
     heading: ['M月D日（ddd）', 'YYYY年M月D日（ddd）'],
@@ -65,7 +65,7 @@ const PATTERNS: Record<Language, DatePatterns> = {
     shortWithWeekday: ['M月D日（ddd）', 'YYYY年M月D日（ddd）'],
     month: ['M月', 'YYYY年M月'],
     shortMonth: ['M月', 'YYYY年M月'],
-    rangeInOneMonth: ['M月D日', 'D日'],
+    rangeInOneMonth: { withoutYear: ['M月D日', 'D日'], withYear: ['YYYY年M月D日', 'D日'] },
   },
 };
 
@@ -116,8 +116,9 @@ export function createDateFormatters(
     if (start === end) {
       return formatDate(start, 'short');
     }
-    if (getMonthStart(start) === getMonthStart(end) && getYear(start) === getYear(today)) {
-      const [startPattern, endPattern] = patterns.rangeInOneMonth;
+    if (getMonthStart(start) === getMonthStart(end)) {
+      const [startPattern, endPattern] =
+        patterns.rangeInOneMonth[getYear(start) === getYear(today) ? 'withoutYear' : 'withYear'];
       return t('format.compactRange', {
         start: applyPattern(start, startPattern),
         end: applyPattern(end, endPattern),

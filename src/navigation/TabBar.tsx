@@ -7,7 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/display/Icon';
@@ -26,12 +26,18 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   More: Ellipsis,
 };
 
+/** iOS has no tab role. VoiceOver announces the buttons of a tab bar as tabs. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View
-      role="tablist"
+      accessibilityRole={ROLES.bar}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
       {state.routes.map((route, index) => {
@@ -43,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={ROLES.tab}
             aria-label={label}
             aria-selected={isSelected}
             // Five labels cannot grow with the font size, so a long press enlarges one instead.

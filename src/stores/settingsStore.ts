@@ -17,7 +17,7 @@ export interface Settings extends SyncSettings {
 
 export type SettingsStore = StoreApi<Settings>;
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   colorScheme: 'system',
   defaultReminderOffsetMin: 60,

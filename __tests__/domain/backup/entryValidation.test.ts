@@ -44,6 +44,8 @@ test.each<[RecordType, string, unknown]>([
   ['Player', 'updatedAt', '1969-12-31T23:59:59Z'],
   ['Player', 'deleted', true],
   ['Player', 'style', 'blocker'],
+  ['Tournament', 'endDate', '2027-01-20'],
+  ['Goal', 'end', '2026-12-31'],
   ['Match', 'bestOf', 4],
   ['Match', 'opponentIds', []],
 ])('rejects a %s whose %s is %j', (type, field, value) => {

@@ -13,6 +13,8 @@ test.each([
   ['week', '2027-03-22', '2027-03-28'],
   ['month', '2028-02-01', '2028-02-29'],
   ['month', '2027-01-15', '2027-02-14'],
+  ['month', '2027-01-31', '2027-02-28'],
+  ['year', '2028-02-29', '2029-02-28'],
   ['year', '2026-09-01', '2027-08-31'],
 ] as const)('a %s from %s ends on %s', (period, start, end) => {
   expect(getRangeFromStart(period, start)).toEqual({ start, end });

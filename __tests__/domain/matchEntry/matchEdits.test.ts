@@ -2,6 +2,7 @@ import { applyChanges, EMPTY_JOURNAL } from '@/domain/journal';
 import { toMatchInput } from '@/domain/matchEntry/initialInput';
 import { buildMatchEdits } from '@/domain/matchEntry/matchEdits';
 import type { MatchInput } from '@/domain/matchEntry/matchInput';
+import { toScoreRows } from '@/domain/matchEntry/scoreRows';
 import { changeFormat, moveSubMatch, updateSubMatch } from '@/domain/matchEntry/subMatches';
 import type { MatchRecord } from '@/domain/records';
 
@@ -97,6 +98,19 @@ test('a singles saved as a team match becomes its first sub-match and is deleted
     },
     { type: 'Match', deletedId: stored.id },
   ]);
+});
+
+test('a singles that was completed as a sub-match keeps those games when it changes back', () => {
+  const stored = buildMatch({ games: WON_GAMES.slice(0, 1) });
+
+  const edits = buildEdits(stored, (input) => {
+    const teamInput = changeFormat(input, 'team');
+    const ownMatch = { ...input.ownMatch, scoreRows: toScoreRows(WON_GAMES) };
+    const subMatches = updateSubMatch(teamInput.team.subMatches, 0, { ownMatch });
+    return changeFormat({ ...teamInput, team: { ...teamInput.team, subMatches } }, 'singles');
+  });
+
+  expect(edits).toMatchObject([{ record: { games: WON_GAMES, result: 'win' } }]);
 });
 
 test('a walkover stores no games', () => {

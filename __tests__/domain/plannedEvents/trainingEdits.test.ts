@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { EMPTY_JOURNAL, type Journal } from '@/domain/journal';
-import { toEventInput, type EventInput } from '@/domain/plannedEvents/eventInput';
-import { listFollowingPlans } from '@/domain/plannedEvents/series';
+import {
+  getChangesForRuleEdit,
+  toEventInput,
+  type EventInput,
+} from '@/domain/plannedEvents/eventInput';
 import { buildTrainingCreation, buildTrainingUpdate } from '@/domain/plannedEvents/trainingEdits';
 import type { PlannedEvent, Practice } from '@/domain/records';
 
@@ -28,8 +31,10 @@ function editFollowing(
   const journal = buildJournal({ PlannedEvent: plans, Practice: practices });
   const plan = plans[index]!;
   const values = buildEventValues({ ...toEventInput(journal, plan), ...changes });
-  const followingPlans = listFollowingPlans(journal, plan);
-  return applyEdits(journal, buildTrainingUpdate({ plan, followingPlans }, values, randomUUID));
+  return applyEdits(
+    journal,
+    buildTrainingUpdate(journal, { plan, scope: 'following' }, values, randomUUID),
+  );
 }
 
 test('creates one plan of one series for each chosen weekday up to the end date', () => {
@@ -112,6 +117,52 @@ test('replaces a weekday from the edited occurrence on', () => {
   });
 
   expect(listPlanValues(journal, 'date')).toEqual(['2027-02-02', '2027-02-11', '2027-02-18']);
+});
+
+test('replacing a weekday keeps the notes of each week, and a deleted week stays free', () => {
+  const plans = buildSeries(['2027-02-02', '2027-02-16', '2027-02-23']);
+  plans[1]!.notes = 'Bring the robot';
+
+  const journal = editFollowing(plans, 0, {
+    repeat: 'weekly',
+    weekdays: [THURSDAY],
+    repeatEndDate: '2027-02-28',
+  });
+
+  expect(listPlanValues(journal, 'date')).toEqual(['2027-02-04', '2027-02-18', '2027-02-25']);
+  expect(listPlanValues(journal, 'notes')).toEqual([undefined, 'Bring the robot', undefined]);
+});
+
+test('a new date followed by a later end moves the whole series', () => {
+  const plans = buildSeries(TUESDAYS);
+  const input = {
+    ...toEventInput(buildJournal({ PlannedEvent: plans }), plans[1]!),
+    date: '2027-02-10',
+  };
+
+  const journal = editFollowing(plans, 1, {
+    ...input,
+    ...getChangesForRuleEdit(input, '2027-02-09'),
+    repeatEndDate: '2027-02-28',
+  });
+
+  expect(listPlanValues(journal, 'date')).toEqual([
+    '2027-02-02',
+    '2027-02-10',
+    '2027-02-17',
+    '2027-02-24',
+  ]);
+});
+
+test('extending a series does not plan a logged date again', () => {
+  const plans = buildSeries(TUESDAYS);
+  const practice = buildPractice({ plannedEventId: plans[2]!.id });
+
+  const journal = editFollowing(plans, 1, { repeat: 'weekly', repeatEndDate: '2027-02-23' }, [
+    practice,
+  ]);
+
+  expect(listPlanValues(journal, 'date')).toEqual([...TUESDAYS, '2027-02-23']);
 });
 
 test('turns a single training into a series that starts with it', () => {

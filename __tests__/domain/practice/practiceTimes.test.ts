@@ -50,8 +50,8 @@ test.each([
   expect(toStoredTimes(applyEntries(entries))).toEqual(EVENING_TIMES);
 });
 
-test('moving the start of a stored practice keeps its duration', () => {
-  const storedTimes = toPracticeTimes({ startTime: '18:00', endTime: '19:30', durationMin: 90 });
+test('correcting the start of a stored practice keeps its end', () => {
+  const storedTimes = toPracticeTimes({ startTime: '18:00', endTime: '20:30', durationMin: 150 });
 
   expect(toStoredTimes(applyEntries('start=19:00', storedTimes))).toEqual(EVENING_TIMES);
 });

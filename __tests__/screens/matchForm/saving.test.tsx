@@ -99,6 +99,55 @@ test('"Save and add next" keeps the date, kind, format, partner and tournament',
   expect(screen.getByLabelText('Game 1, your points')).toHaveDisplayValue('');
 });
 
+describe('a tournament that is added in the form', () => {
+  async function addTournament(): Promise<void> {
+    await pressButton('Tournament');
+    await enterText('Search or add a name', 'City Cup');
+    await pressButton('Add “City Cup”');
+  }
+
+  test('takes the date that the match has when it is saved', async () => {
+    const app = await startSingles();
+    await addTournament();
+    await pressButton('Date: Today');
+    await pressButton('Yesterday');
+
+    await pressButton('Save');
+
+    const { matches, tournaments } = await app.loadStoredJournal();
+    expect([...tournaments.values()]).toMatchObject([
+      { id: matches[0]!.tournamentId, startDate: '2027-01-20', endDate: '2027-01-20' },
+    ]);
+  });
+
+  test('is discarded with the match', async () => {
+    const app = await startSingles();
+    await addTournament();
+
+    await pressButton('Cancel');
+    await pressButton('Discard');
+
+    expect((await app.loadStoredJournal()).tournaments.size).toBe(0);
+  });
+
+  test('makes the match official', async () => {
+    await startSingles();
+
+    await addTournament();
+
+    expect(screen.getByRole('radio', { name: 'Official' })).toBeChecked();
+  });
+
+  test('keeps a kind that the user has chosen', async () => {
+    await startSingles();
+    await selectOption('Practice');
+
+    await addTournament();
+
+    expect(screen.getByRole('radio', { name: 'Practice' })).toBeChecked();
+  });
+});
+
 test('confirming an existing name selects that player instead of adding one', async () => {
   await renderApp({
     Player: [buildPlayer({ name: 'Anna Müller' }), buildPlayer({ name: 'Müller' })],

@@ -183,6 +183,18 @@ test('opens the event of a pressed reminder', async () => {
   expect(screen.getByRole('heading', { name: 'Club training' })).toBeOnTheScreen();
 });
 
+test('a pressed reminder closes an open dialog', async () => {
+  const { notifications } = await renderWithPermission('granted');
+  await openTab('More');
+  await pressButton('Delete all data');
+
+  act(() => notifications.pressNotification(TRAINING.id));
+  await flushUpdates();
+
+  expect(screen.queryByText('Delete all data?')).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Club training' })).toBeOnTheScreen();
+});
+
 test('starts a new event with the default reminder from the settings', async () => {
   await renderWithPermission('granted', {});
   await openTab('More');

@@ -31,7 +31,7 @@ export function MonthPickerSheet({ month, onChange, onClose }: MonthPickerSheetP
   return (
     <Sheet title={t('common.chooseMonth')} onClose={onClose}>
       <PeriodStepper unit="year" onStep={(direction) => setYear(year + direction)}>
-        <Text variant="header" aria-live="polite">
+        <Text variant="header" accessibilityLiveRegion="polite">
           {t('format.year', { year })}
         </Text>
       </PeriodStepper>

@@ -1,7 +1,7 @@
 export const CHART_FONT_SIZE = 12;
 export const CHART_HEIGHT = 148;
 /** Leaves room above the plot for the label of the highest value. */
-export const PLOT_TOP = 22;
+const PLOT_TOP = 22;
 export const PLOT_BOTTOM = CHART_HEIGHT - 24;
 export const LABEL_GAP = 6;
 

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 import { Text } from '../display/Text';
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
+  /** On a phone, segments that grow would widen the control to its whole row. */
+  hasContentWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,6 +18,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  hasContentWidth = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
@@ -30,7 +33,7 @@ export function SegmentedControl<Value>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !hasContentWidth && styles.growingTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -55,7 +58,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.outlineVariant,
   },
-  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  target: { flexShrink: 1, padding: 3 },
+  growingTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -37,6 +37,6 @@ export function FigureNotes({ figures, isOnTintedBackground }: FigureNotesProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.lg },
   note: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: SPACING.sm },
 });

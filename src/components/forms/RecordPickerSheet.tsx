@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasSameName } from '@/domain/text';
+import { collapseSpaces, hasSameName } from '@/domain/text';
 import { findValidationCode, optionalNameSchema } from '@/domain/validation';
 import { SPACING } from '@/theme';
 
@@ -27,8 +27,8 @@ interface RecordPickerSheetProps<Item> {
   firstRow?: ReactElement;
   searchRecords: (query: string) => readonly Item[];
   describeRecord: (record: Item) => { leading: ReactNode; subtitle?: string };
-  /** Stores a record with this name and resolves to its id. */
-  createRecord: (name: string) => Promise<string>;
+  /** Adds a record with this name and selects it. The sheet stays open if that fails. */
+  onCreate: (name: string) => Promise<void>;
   onSelect: (id: string) => void;
   onClose: () => void;
 }
@@ -51,7 +51,7 @@ function RecordPicker<Item extends { id: string; name: string }>(
   const [query, setQuery] = useState('');
   const [hasFailed, setHasFailed] = useState(false);
   const isCreatingRef = useRef(false);
-  const name = query.trim().replace(/ +/g, ' ');
+  const name = collapseSpaces(query);
   const nameError = findValidationCode(optionalNameSchema, name);
   const canCreate = name !== '' && !nameError;
   const records = props.searchRecords(query);
@@ -67,7 +67,8 @@ function RecordPicker<Item extends { id: string; name: string }>(
     }
     isCreatingRef.current = true;
     try {
-      selectRecord(await props.createRecord(name));
+      await props.onCreate(name);
+      props.onClose();
     } catch (error) {
       console.error('Failed to create a record from the picker', error);
       setHasFailed(true);

@@ -1,29 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ValidationCode } from '@/domain/validation';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS, useTheme } from '@/theme';
 
 import { ValidationMessage } from './ErrorMessage';
 import { useFieldStyles } from './fieldStyles';
+import { UncontrolledInput, type UncontrolledInputProps } from './UncontrolledInput';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
-export interface TextFieldProps extends Omit<
-  TextInputProps,
-  'defaultValue' | 'maxLength' | 'style'
-> {
+export interface TextFieldProps extends Omit<UncontrolledInputProps, 'style'> {
   label: string;
-  value: string;
-  onChangeText: (text: string) => void;
   /** For a field whose icon or placeholder explains it. Screen readers still read the label. */
   isLabelHidden?: boolean;
   icon?: LucideIcon;
@@ -32,14 +21,8 @@ export interface TextFieldProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
-/**
- * The native input is uncontrolled, because a controlled value or `maxLength` interrupts Japanese
- * composition on iOS. A `value` that the user did not type remounts the input with that text.
- */
 export function TextField({
   label,
-  value,
-  onChangeText,
   isLabelHidden = false,
   icon,
   trailing,
@@ -50,16 +33,6 @@ export function TextField({
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const [input, setInput] = useState({ key: 0, initialText: value, text: value });
-  const [previousValue, setPreviousValue] = useState(value);
-
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    if (value !== input.text) {
-      setInput({ key: input.key + 1, initialText: value, text: value });
-      setIsFocused(false);
-    }
-  }
 
   return (
     <View style={[fieldStyles.field, style]}>
@@ -72,26 +45,13 @@ export function TextField({
         style={[fieldStyles.box, isFocused && fieldStyles.focused, error && fieldStyles.invalid]}
       >
         {icon && <Icon source={icon} size={18} />}
-        <TextInput
-          key={input.key}
+        <UncontrolledInput
           aria-label={label}
-          defaultValue={input.initialText}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={2}
           {...inputProps}
-          onChangeText={(text) => {
-            setInput({ ...input, text });
-            onChangeText(text);
-          }}
-          onFocus={(event) => {
-            setIsFocused(true);
-            inputProps.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            inputProps.onBlur?.(event);
-          }}
+          onFocusChange={setIsFocused}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

@@ -20,7 +20,11 @@ export function CardHeading({ icon, tone, title, subtitle }: CardHeadingProps): 
     <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant={subtitle ? 'section' : 'header'} role="heading" aria-live="polite">
+        <Text
+          variant={subtitle ? 'section' : 'header'}
+          role="heading"
+          accessibilityLiveRegion="polite"
+        >
           {title}
         </Text>
         <Caption>{subtitle}</Caption>

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TeamResult } from '@/domain/records';
 import { RADIUS, TONES, useTheme, type Tone } from '@/theme';
@@ -35,7 +35,8 @@ export function ResultBadge({ result, size = 'large' }: ResultBadgeProps): React
   const { length, borderRadius, textVariant } = SIZES[size];
   return (
     <View
-      accessible
+      // TalkBack leaves an accessible child out of its row's description.
+      accessible={Platform.OS !== 'android'}
       role="img"
       aria-label={t(`matches.result.${result}`)}
       style={[

@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -23,7 +23,8 @@ export function Overlay({ label, position, onDismiss, children }: OverlayProps):
   const { registerOverlay } = useOverlays();
 
   useBackHandler(onDismiss);
-  useEffect(() => registerOverlay(), [registerOverlay]);
+  const dismissOverlay = useEffectEvent(onDismiss);
+  useEffect(() => registerOverlay(() => dismissOverlay()), [registerOverlay]);
   // Runs before the portal mounts its content, so a field in the overlay can take the focus.
   useEffect(() => Keyboard.dismiss(), []);
 

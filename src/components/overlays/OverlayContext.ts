@@ -16,7 +16,9 @@ export interface Overlays {
   /** Resolves to the value of the chosen action, or to undefined when the dialog is dismissed. */
   showDialog: <const Value>(options: DialogOptions<Value>) => Promise<Value | undefined>;
   /** Hides the screens from screen readers until the result is called. */
-  registerOverlay: () => Unsubscribe;
+  registerOverlay: (dismiss: () => void) => Unsubscribe;
+  /** For navigation that starts outside the app: an open overlay would cover the new screen. */
+  dismissOverlays: () => void;
 }
 
 export const [OverlayContext, useOverlays] = createRequiredContext<Overlays>('OverlayContext');

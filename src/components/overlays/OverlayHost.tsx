@@ -11,6 +11,7 @@ import { Snackbar } from './Snackbar';
  * screen uses a native modal presentation, which would cover the portal.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const [dismissFunctions] = useState(() => new Set<() => void>());
   const [overlayCount, setOverlayCount] = useState(0);
   const [dialog, setDialog] = useState<ReactNode>();
   const [snackbar, setSnackbar] = useState<{ key: number; message: string }>();
@@ -33,12 +34,17 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
             />,
           );
         }),
-      registerOverlay: () => {
-        setOverlayCount((count) => count + 1);
-        return () => setOverlayCount((count) => count - 1);
+      registerOverlay: (dismiss) => {
+        dismissFunctions.add(dismiss);
+        setOverlayCount(dismissFunctions.size);
+        return () => {
+          dismissFunctions.delete(dismiss);
+          setOverlayCount(dismissFunctions.size);
+        };
       },
+      dismissOverlays: () => dismissFunctions.forEach((dismiss) => dismiss()),
     }),
-    [],
+    [dismissFunctions],
   );
 
   return (

@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back gesture while mounted. The component that mounted last has priority. */
-export function useBackHandler(onBack: () => void): void {
+export function useBackHandler(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -13,5 +13,5 @@ export function useBackHandler(onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -13,6 +13,7 @@ import {
   timestampSchema,
 } from './fieldSchemas';
 import { BEST_OF_OPTIONS } from '../scoring/games';
+import { createEndDateSchema } from '../validation';
 
 /** `Shape` is generated from the server's API, so a field without a schema here fails `tsc`. */
 function defineObject<Shape>(fields: Record<keyof Shape, Joi.Schema>): Joi.ObjectSchema {
@@ -23,7 +24,7 @@ const liveRecordFields = { id: idSchema, updatedAt: timestampSchema, deleted: Jo
 /** A restore replaces this value with one that it computes from the scores. */
 const computedSchema = Joi.any().optional();
 const bestOfSchema = Joi.valid(...BEST_OF_OPTIONS);
-const opponentIdsSchema = Joi.array().items(idSchema).max(2);
+const opponentIdsSchema = Joi.array().items(idSchema).max(2).unique();
 const gamesSchema = Joi.array().items({ index: countSchema, my: countSchema, their: countSchema });
 const rubberTypeSchema = Joi.valid('inverted', 'shortPips', 'longPips', 'antiSpin');
 
@@ -115,7 +116,7 @@ export const RECORD_SCHEMAS: Record<RecordType, Joi.ObjectSchema> = {
     ...liveRecordFields,
     name: shortTextSchema,
     startDate: dateSchema,
-    endDate: dateSchema,
+    endDate: dateSchema.concat(createEndDateSchema('startDate')),
     location: shortTextSchema.optional(),
     level: shortTextSchema.optional(),
   }),
@@ -138,7 +139,7 @@ export const RECORD_SCHEMAS: Record<RecordType, Joi.ObjectSchema> = {
     target: Joi.number().min(0),
     period: Joi.valid('week', 'month', 'year', 'custom'),
     start: dateSchema,
-    end: dateSchema,
+    end: dateSchema.concat(createEndDateSchema('start')),
     status: Joi.valid('active', 'achieved', 'missed'),
   }),
   Category: defineObject<RecordOf<'Category'>>({

@@ -1,5 +1,5 @@
 import { sliceByDateRange } from '../datedRecords';
-import { countDaysBetween, type DateRange, type LocalDate, type LocalTime } from '../dates';
+import { countRangeDays, type DateRange, type LocalDate, type LocalTime } from '../dates';
 import type { Journal } from '../journal';
 import type { PlannedEvent, Tournament } from '../records';
 import { listTournamentPlans } from '../tournaments/tournamentPlans';
@@ -28,7 +28,7 @@ export interface CalendarEvent {
 
 function toTournamentEvent(tournament: Tournament, plan: PlannedEvent | undefined): CalendarEvent {
   const { startDate: start, endDate: end } = tournament;
-  const dayCount = countDaysBetween(start, end) + 1;
+  const dayCount = countRangeDays({ start, end });
   return {
     id: plan?.id ?? tournament.id,
     type: 'tournament',

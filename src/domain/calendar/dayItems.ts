@@ -5,13 +5,13 @@ import type { MatchRecord, Practice } from '../records';
 import { compareTimes, listCalendarEvents, type CalendarEvent } from './calendarEvents';
 import type { CalendarSources } from './monthMarkers';
 
-type EventItem = { type: 'event'; value: CalendarEvent };
-type PracticeItem = { type: 'practice'; value: Practice };
-type MatchItem = { type: 'match'; value: MatchRecord };
+type EventDayItem = { type: 'event'; value: CalendarEvent };
+type PracticeDayItem = { type: 'practice'; value: Practice };
+type MatchDayItem = { type: 'match'; value: MatchRecord };
 
-export type DayItem = EventItem | PracticeItem | MatchItem;
+export type DayItem = EventDayItem | PracticeDayItem | MatchDayItem;
 
-function getStartTime({ type, value }: EventItem | PracticeItem): LocalTime | undefined {
+function getStartTime({ type, value }: EventDayItem | PracticeDayItem): LocalTime | undefined {
   return type === 'event' ? value.plan?.time : value.startTime;
 }
 
@@ -22,15 +22,15 @@ export function listDayItems(
   kind: KindFilter,
 ): DayItem[] {
   const range = { start: date, end: date };
-  const events = listCalendarEvents(sources, range).map((value): EventItem => ({
+  const events = listCalendarEvents(sources, range).map((value): EventDayItem => ({
     type: 'event',
     value,
   }));
   const practices = sliceByDateRange(sources.practices, range)
-    .map((value): PracticeItem => ({ type: 'practice', value }))
+    .map((value): PracticeDayItem => ({ type: 'practice', value }))
     .reverse();
   const matches = filterByKind(sliceByDateRange(sources.matches, range), kind)
-    .map((value): MatchItem => ({ type: 'match', value }))
+    .map((value): MatchDayItem => ({ type: 'match', value }))
     .reverse();
 
   const tournaments = events.filter(({ value }) => value.type === 'tournament');

@@ -1,12 +1,12 @@
 import {
   countDaysBetween,
+  countRangeDays,
   DAYS_PER_WEEK,
   MINUTES_PER_HOUR,
   type DateRange,
   type LocalDate,
 } from '../dates';
 import type { RunningTotal } from './goalMetrics';
-import { countRangeDays } from './goalPeriods';
 import type { GoalFields } from './goalProgress';
 
 const PACE_STEP_MIN = 5;

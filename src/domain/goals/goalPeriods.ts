@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  countRangeDays,
   DAYS_PER_WEEK,
   getMonthRange,
   getWeekStart,
@@ -31,13 +32,12 @@ function addPeriods(date: LocalDate, period: CalendarPeriod, periodCount: number
     : addMonths(date, periodCount * MONTH_COUNTS[period]);
 }
 
-export function countRangeDays({ start, end }: DateRange): number {
-  return countDaysBetween(start, end) + 1;
-}
-
 /** From `start` to one period later, less a day. */
 export function getRangeFromStart(period: CalendarPeriod, start: LocalDate): DateRange {
-  return { start, end: addDays(addPeriods(start, period, 1), -1) };
+  const nextStart = addPeriods(start, period, 1);
+  // A month from 31 January already stops at the last day of February.
+  const isClamped = addPeriods(nextStart, period, -1) !== start;
+  return { start, end: isClamped ? nextStart : addDays(nextStart, -1) };
 }
 
 /** The calendar week, month or year that contains `date`. */

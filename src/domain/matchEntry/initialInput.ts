@@ -40,6 +40,7 @@ export function createNextMatchInput(saved: MatchInput): MatchInput {
   const { bestOf, partnerId, scoreMode } = saved.ownMatch;
   return {
     ...saved,
+    newTournamentName: undefined,
     round: '',
     notes: '',
     ownMatch: { ...createOwnMatchInput(), bestOf, partnerId, scoreMode },

@@ -95,13 +95,26 @@ interface SaveContext {
   now: string;
 }
 
-/** `input` must be valid. The first edit writes the match; a second deletes the one it replaces. */
+function buildTournamentCreation({
+  tournamentId: id,
+  newTournamentName: name,
+  date,
+}: MatchInput): Edit[] {
+  return id && name
+    ? [{ type: 'Tournament', record: { id, name, startDate: date, endDate: date } }]
+    : [];
+}
+
+/** `input` must be valid. The first edit writes the match. */
 export function buildMatchEdits(
   input: MatchInput,
   { stored, newId, now }: SaveContext,
 ): [Edit, ...Edit[]] {
   const isReplaced = stored !== undefined && isTeamMatch(stored) !== (input.format === 'team');
-  const deletions = isReplaced ? [{ type: getMatchRecordType(stored), deletedId: stored.id }] : [];
+  const relatedEdits = buildTournamentCreation(input);
+  if (isReplaced) {
+    relatedEdits.push({ type: getMatchRecordType(stored), deletedId: stored.id });
+  }
   const sharedFields = {
     id: newId,
     ...(isReplaced ? undefined : stored),
@@ -117,12 +130,12 @@ export function buildMatchEdits(
     const fields = toTeamFields(input.team);
     return [
       { type: 'TeamMatch', record: { ...sharedFields, ...fields, ...computeTeamResult(fields) } },
-      ...deletions,
+      ...relatedEdits,
     ];
   }
   const fields = { format: input.format, ...toOwnMatchFields(input.ownMatch, input.format) };
   return [
     { type: 'Match', record: { ...sharedFields, ...fields, ...computeMatchResult(fields) } },
-    ...deletions,
+    ...relatedEdits,
   ];
 }

@@ -65,6 +65,8 @@ export interface MatchInput {
   kind: MatchKind;
   date: LocalDate;
   tournamentId?: string;
+  /** Set for a tournament that is not stored yet. It is saved with the match, on the match's date. */
+  newTournamentName?: string;
   round: string;
   notes: string;
   ownMatch: OwnMatchInput;

@@ -1,5 +1,6 @@
 import type { MatchFormat } from '../records';
 import {
+  createOwnMatchInput,
   createSubMatchInput,
   isOwnMatchBlank,
   type MatchInput,
@@ -41,7 +42,7 @@ export function moveSubMatch(
   return reordered;
 }
 
-/** Carries the entered match into, or out of, a team match whose other side is still blank. */
+/** Moves the entered match into, or out of, a team match whose other side is still blank. */
 export function changeFormat(input: MatchInput, format: MatchFormat): MatchInput {
   const { ownMatch, team } = input;
   if (
@@ -51,12 +52,24 @@ export function changeFormat(input: MatchInput, format: MatchFormat): MatchInput
     !isOwnMatchBlank(ownMatch)
   ) {
     const subMatch = { ...createSubMatchInput(0, input.format), played: true, ownMatch };
-    return { ...input, format, team: { ...team, subMatches: [subMatch] } };
+    return {
+      ...input,
+      format,
+      ownMatch: createOwnMatchInput(),
+      team: { ...team, subMatches: [subMatch] },
+    };
   }
   if (format !== 'team' && input.format === 'team' && isOwnMatchBlank(ownMatch)) {
     const playedRows = team.subMatches.filter(({ played }) => played);
     const subMatch = playedRows.find((row) => row.format === format) ?? playedRows[0];
-    return { ...input, format, ownMatch: subMatch?.ownMatch ?? ownMatch };
+    // A team match of several rows stays whole, in case the user switches back.
+    const subMatches = subMatch && team.subMatches.length === 1 ? [] : team.subMatches;
+    return {
+      ...input,
+      format,
+      ownMatch: subMatch?.ownMatch ?? ownMatch,
+      team: { ...team, subMatches },
+    };
   }
   return { ...input, format };
 }

@@ -1,7 +1,7 @@
 import type { Journal } from '../journal';
 import { isTeamMatch, type MatchFormat, type MatchKind, type MatchRecord } from '../records';
 import { createSearchTextCache, splitSearchTerms } from '../text';
-import type { Participants } from './participants';
+import { getOwnFormat, type Participants } from './participants';
 
 export const MATCH_KINDS = ['official', 'practice'] as const satisfies readonly MatchKind[];
 export const MATCH_FORMATS = [
@@ -30,14 +30,18 @@ const getMatchSearchText = createSearchTextCache((match: MatchRecord) =>
 );
 
 export function getMatchFormat(match: MatchRecord): MatchFormat {
-  return isTeamMatch(match) ? 'team' : match.format;
+  return isTeamMatch(match) ? 'team' : getOwnFormat(match);
+}
+
+export function hasKind(match: MatchRecord, kind: KindFilter): boolean {
+  return kind === 'all' || match.kind === kind;
 }
 
 export function filterByKind(
   matches: readonly MatchRecord[],
   kind: KindFilter,
 ): readonly MatchRecord[] {
-  return kind === 'all' ? matches : matches.filter((match) => match.kind === kind);
+  return kind === 'all' ? matches : matches.filter((match) => hasKind(match, kind));
 }
 
 /** Every term of `filter.query` must occur in a player, team, tournament, round or note. */

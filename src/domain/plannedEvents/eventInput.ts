@@ -90,6 +90,17 @@ export function getChangesForDate(input: EventInput, date: LocalDate): Partial<E
     : { date, endDate };
 }
 
+/** Makes the rule of a series editable. A date that was moved from `storedDate` moves its weekday. */
+export function getChangesForRuleEdit(
+  input: EventInput,
+  storedDate: LocalDate,
+): Partial<EventInput> {
+  const weekdays = input.weekdays.map((weekday) =>
+    weekday === getWeekday(storedDate) ? getWeekday(input.date) : weekday,
+  );
+  return { repeat: 'weekly', weekdays: [...new Set(weekdays)] };
+}
+
 /** The latest training of each title. `plannedEvents` must be sorted newest first. */
 export function listRecentTrainings(plannedEvents: readonly PlannedEvent[]): PlannedEvent[] {
   const plansByTitle = new Map<string, PlannedEvent>();

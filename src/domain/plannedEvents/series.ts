@@ -1,7 +1,7 @@
 import { excludeLoggedPlans } from '../calendar/calendarEvents';
 import {
   addDays,
-  countDaysBetween,
+  countRangeDays,
   DAYS_PER_WEEK,
   getWeekday,
   type LocalDate,
@@ -23,7 +23,10 @@ export interface RepeatRule {
 
 export function listOccurrenceDates({ date, repeatEndDate, weekdays }: RepeatRule): LocalDate[] {
   const startWeekday = getWeekday(date);
-  return Array.from({ length: countDaysBetween(date, repeatEndDate) + 1 }, (_, offset) => offset)
+  return Array.from(
+    { length: countRangeDays({ start: date, end: repeatEndDate }) },
+    (_, offset) => offset,
+  )
     .filter((offset) => weekdays.includes((startWeekday + offset) % DAYS_PER_WEEK))
     .map((offset) => addDays(date, offset));
 }
@@ -63,4 +66,21 @@ export function inferRepeatRule(
       count >= minCount ? weekday : [],
     ),
   };
+}
+
+function subtractWeekdays(weekdays: readonly Weekday[], excluded: readonly Weekday[]): Weekday[] {
+  return weekdays.filter((weekday) => !excluded.includes(weekday)).sort();
+}
+
+/** Moves `date` by at most three days, to the weekday that replaces its own in `newWeekdays`. */
+export function moveToReplacementWeekday(
+  date: LocalDate,
+  oldWeekdays: readonly Weekday[],
+  newWeekdays: readonly Weekday[],
+): LocalDate {
+  const weekday = getWeekday(date);
+  const removedIndex = subtractWeekdays(oldWeekdays, newWeekdays).indexOf(weekday);
+  const replacement = subtractWeekdays(newWeekdays, oldWeekdays)[removedIndex] ?? weekday;
+  const dayOffset = replacement - weekday;
+  return addDays(date, dayOffset - DAYS_PER_WEEK * Math.round(dayOffset / DAYS_PER_WEEK));
 }

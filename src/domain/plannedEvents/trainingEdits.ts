@@ -1,15 +1,24 @@
-import { addDays, countDaysBetween, getWeekday } from '../dates';
+import { addDays, countDaysBetween, getWeekday, type LocalDate } from '../dates';
+import type { Journal } from '../journal';
 import type { Edit, PlannedEvent, Unsaved } from '../records';
 import type { EventDetails, EventValues } from './eventValidation';
-import { inferRepeatRule, listOccurrenceDates } from './series';
+import {
+  inferRepeatRule,
+  listFollowingPlans,
+  listOccurrenceDates,
+  moveToReplacementWeekday,
+  type SeriesScope,
+} from './series';
 
 type UnsavedPlan = Unsaved<PlannedEvent>;
 
 /** The stored occurrences that a save applies to. */
-export interface EditedPlans {
+interface EditedPlans {
   plan: PlannedEvent;
   /** Empty for a single training, and for the scope "this one". */
   followingPlans: readonly PlannedEvent[];
+  /** The series' earlier and logged occurrences, which the save leaves unchanged. */
+  otherPlans: readonly PlannedEvent[];
 }
 
 export function toPlanDeletion({ id }: PlannedEvent): Edit {
@@ -59,16 +68,22 @@ function updateOccurrences({ plan, followingPlans }: EditedPlans, values: EventV
  * deleted or moved one by one stay that way.
  */
 function applyRepeatRule(
-  { plan, followingPlans }: EditedPlans,
+  { plan, followingPlans, otherPlans }: EditedPlans,
   values: EventValues,
   createId: () => string,
 ): Edit[] {
   const seriesId = plan.seriesId ?? createId();
   const changedDetails = pickChangedDetails(plan, values);
-  const oldDates = new Set(listOccurrenceDates(inferRepeatRule(plan, followingPlans)));
+  const oldRule = inferRepeatRule(plan, followingPlans);
+  const moveDate = (date: LocalDate): LocalDate =>
+    moveToReplacementWeekday(date, oldRule.weekdays, values.weekdays);
+  const oldDates = new Set(listOccurrenceDates(oldRule).map(moveDate));
   const newDates = new Set(listOccurrenceDates(values));
-  const occurrences = [plan, ...followingPlans];
-  const storedDates = new Set(occurrences.map(({ date }) => date));
+  const occurrences = [plan, ...followingPlans].map((occurrence) => ({
+    ...occurrence,
+    date: moveDate(occurrence.date),
+  }));
+  const storedDates = new Set([...occurrences, ...otherPlans].map(({ date }) => date));
 
   const updates = occurrences.map((occurrence) => {
     const { date } = occurrence;
@@ -87,12 +102,23 @@ function applyRepeatRule(
   return [...updates, ...additions];
 }
 
+function selectEditedPlans(journal: Journal, plan: PlannedEvent, scope: SeriesScope): EditedPlans {
+  const followingPlans = scope === 'following' ? listFollowingPlans(journal, plan) : [];
+  const editedIds = new Set([plan, ...followingPlans].map(({ id }) => id));
+  const otherPlans = journal.plannedEvents.filter(
+    ({ id, seriesId }) =>
+      seriesId !== undefined && seriesId === plan.seriesId && !editedIds.has(id),
+  );
+  return { plan, followingPlans, otherPlans };
+}
+
 export function buildTrainingUpdate(
-  editedPlans: EditedPlans,
+  journal: Journal,
+  { plan, scope }: { plan: PlannedEvent; scope: SeriesScope },
   values: EventValues,
   createId: () => string,
 ): Edit[] {
-  const { plan, followingPlans } = editedPlans;
+  const editedPlans = selectEditedPlans(journal, plan, scope);
   switch (values.repeat) {
     case 'unchanged':
       return updateOccurrences(editedPlans, values);
@@ -100,8 +126,8 @@ export function buildTrainingUpdate(
       return applyRepeatRule(editedPlans, values, createId);
     case 'none':
       return [
-        ...updateOccurrences({ plan, followingPlans: [] }, values),
-        ...followingPlans.map(toPlanDeletion),
+        ...updateOccurrences({ ...editedPlans, followingPlans: [] }, values),
+        ...editedPlans.followingPlans.map(toPlanDeletion),
       ];
   }
 }

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import type { Player, Unsaved } from '../records';
+import { collapseSpaces } from '../text';
 import { notesSchema, optionalNameSchema, requiredNameSchema } from '../validation';
 
 export type RubberType = NonNullable<Player['fhRubberType']>;
@@ -23,7 +24,7 @@ export interface PlayerInput extends Required<Omit<PlayerValues, `${RacketSide}R
 const rubberTypeSchema = Joi.string().empty('unknown');
 
 export const playerSchema = Joi.object<PlayerValues>({
-  name: requiredNameSchema.replace(/ +/g, ' '),
+  name: requiredNameSchema.custom(collapseSpaces),
   club: optionalNameSchema,
   style: Joi.string(),
   hand: Joi.string(),

@@ -1,4 +1,4 @@
-import type { KindFilter } from '../matches/matchFilter';
+import { hasKind, type KindFilter } from '../matches/matchFilter';
 import {
   getOwnFormat,
   listOwnMatches,
@@ -31,9 +31,7 @@ export function buildPlayerProfile(
   allPlayerMatches: readonly PlayerMatch[],
   kind: KindFilter,
 ): PlayerProfile {
-  const playerMatches = allPlayerMatches.filter(
-    ({ match }) => kind === 'all' || match.kind === kind,
-  );
+  const playerMatches = allPlayerMatches.filter(({ match }) => hasKind(match, kind));
   const asOpponent = playerMatches.filter(({ role }) => role === 'opponent');
   const summarizeFormat = (format: OwnFormat): WinLossRecord =>
     summarizePlayerMatches(asOpponent.filter(({ ownMatch }) => getOwnFormat(ownMatch) === format));

@@ -18,6 +18,11 @@ export function createPlayer(id: string, name: string): Unsaved<Player> {
   };
 }
 
+/** A file that another program wrote can give the user's profile any id. */
+export function findOwnPlayer(players: ReadonlyMap<string, Player>): Player | undefined {
+  return players.get(OWN_PLAYER_ID) ?? [...players.values()].find(({ isMe }) => isMe);
+}
+
 /** Every player but the user, sorted by name without regard to case or accents. */
 export function listOtherPlayers(players: ReadonlyMap<string, Player>): Player[] {
   return [...players.values()]

@@ -36,7 +36,12 @@ export function createInputFromPlan(plan: PlannedEvent): PracticeInput {
 
 /** Takes everything from `practice` but the date and the notes, which belong to one session. */
 export function repeatPractice(input: PracticeInput, practice: Practice): PracticeInput {
-  return { ...toPracticeInput(practice), date: input.date, notes: input.notes };
+  // Without a stored end, a new start moves the end and keeps the duration.
+  return {
+    ...toPracticeInput({ ...practice, endTime: undefined }),
+    date: input.date,
+    notes: input.notes,
+  };
 }
 
 export function addItem(items: PracticeItemInput[], categoryKey: string): PracticeItemInput[] {

@@ -76,7 +76,10 @@ export function toPracticeTimes({
 }: Partial<StoredTimes>): PracticeTimes {
   const durationText = durationMin ? String(durationMin) : '';
   const times: PracticeTimes = { startTime, endTime, durationText, derivedField: 'startTime' };
-  return startTime === '' ? times : deriveEndTime(times);
+  if (startTime === '') {
+    return times;
+  }
+  return endTime === '' ? deriveEndTime(times) : { ...times, derivedField: 'durationText' };
 }
 
 /** `times` must be valid. */

@@ -5,7 +5,7 @@ import type { Game, GameTotals, Termination } from '../records';
 export const BEST_OF_OPTIONS = [3, 5, 7] as const;
 export const MAX_GAME_COUNT = Math.max(...BEST_OF_OPTIONS);
 
-export const MAX_SCORE = 99;
+const MAX_SCORE = 99;
 export const WINNING_SCORE = 11;
 const WINNING_MARGIN = 2;
 

@@ -1,3 +1,4 @@
+import { computeMatchResult } from './matchResult';
 import type { Game } from '../records';
 import { getWinningScore, type Score } from './games';
 
@@ -7,25 +8,36 @@ export type ParsedScoreText = { games: Game[] } | { invalidToken: string };
 const DASH_PATTERN = /[\u2010-\u2015\u2212\u30fc]/g;
 /** Zero-width and direction marks, which come along with text copied from a chat. */
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
-const TOKEN_SEPARATOR_PATTERN = /[\s,;/|()[\]、。・]+/;
+const TOKEN_SEPARATOR_PATTERN = /[ ,/|()[\]。・]+/;
+/** The game count that a result service writes before the games: `3:1 (11:8, …)`. */
+const LEADING_COUNT_PATTERN = /^[0-4][-:][0-4](?= ?\()/;
 const FULL_SCORE_PATTERN = /^(\d{1,2})[-:](\d{1,2})$/;
 const SHORTHAND_PATTERN = /^([-+]?)(\d{1,2})$/;
 
-function splitTokens(text: string): string[] {
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(DASH_PATTERN, '-')
+    .replace(INVISIBLE_PATTERN, '')
+    .trim()
+    .replace(/[.。]$/, '')
+    .replace(/[;、\n]/g, ',')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?[:対] ?/g, ':');
+}
+
+/** Writes each full score as one token. */
+function joinScorePairs(text: string): string {
+  // Where commas separate the games, two numbers between them are one game: `11 8, 9 / 11`.
+  const pairedText = text.includes(',')
+    ? text.replace(/(^|[,(]) ?(\d+)[ /]+(\d+) ?(?=$|[,)])/g, '$1$2:$3')
+    : text;
   return (
-    text
-      .normalize('NFKC')
-      .replace(DASH_PATTERN, '-')
-      .replace(INVISIBLE_PATTERN, '')
-      .replace(/\s+/g, ' ')
-      .replace(/\. ?$/, '')
-      .replace(/ ?[:対] ?/g, ':')
+    pairedText
       // A lone slash joins two scores, as French players write 11/8. Otherwise it separates games.
-      .replace(/(^|[ ,;(])(\d+)\/(\d+)(?=$|[ ,;)])/g, '$1$2:$3')
+      .replace(/(^|[ ,(])(\d+)\/(\d+)(?=$|[ ,)])/g, '$1$2:$3')
       // A minus followed by a space joins two scores; one attached only to a number is shorthand.
       .replace(/(\d) ?- (?=\d)/g, '$1-')
-      .split(TOKEN_SEPARATOR_PATTERN)
-      .filter(Boolean)
   );
 }
 
@@ -48,8 +60,8 @@ function parseShorthand(token: string): Score | undefined {
 }
 
 /** The first token sets the notation, so text that mixes the two is rejected. */
-export function parseScoreText(text: string): ParsedScoreText {
-  const tokens = splitTokens(text);
+function parseGames(text: string): ParsedScoreText {
+  const tokens = text.split(TOKEN_SEPARATOR_PATTERN).filter(Boolean);
   const parseToken = SHORTHAND_PATTERN.test(tokens[0] ?? '') ? parseShorthand : parseFullScore;
   const games: Game[] = [];
   for (const token of tokens) {
@@ -60,4 +72,17 @@ export function parseScoreText(text: string): ParsedScoreText {
     games.push({ index: games.length, ...score });
   }
   return { games };
+}
+
+export function parseScoreText(text: string): ParsedScoreText {
+  const scoreText = joinScorePairs(normalizeText(text));
+  const countToken = LEADING_COUNT_PATTERN.exec(scoreText)?.[0] ?? '';
+  const parsedText = parseGames(scoreText.slice(countToken.length));
+  const statedCount = parseFullScore(countToken);
+  if (!statedCount || !('games' in parsedText)) {
+    return parsedText;
+  }
+  const { gamesWon, gamesLost } = computeMatchResult(parsedText);
+  const isCountCorrect = statedCount.my === gamesWon && statedCount.their === gamesLost;
+  return isCountCorrect ? parsedText : { invalidToken: countToken };
 }

@@ -1,6 +1,6 @@
 import { sliceByDateRange } from '../datedRecords';
 import {
-  countDaysBetween,
+  countRangeDays,
   DAYS_PER_WEEK,
   type DateRange,
   type LocalDate,
@@ -40,7 +40,7 @@ interface PracticeStatisticsOptions {
 function countRecordedWeeks(range: DateRange, recordedRange: DateRange): number {
   const start = range.start > recordedRange.start ? range.start : recordedRange.start;
   const end = range.end < recordedRange.end ? range.end : recordedRange.end;
-  return Math.max(1, (countDaysBetween(start, end) + 1) / DAYS_PER_WEEK);
+  return Math.max(1, countRangeDays({ start, end }) / DAYS_PER_WEEK);
 }
 
 /** `allPractices` must be sorted newest first. */

@@ -22,7 +22,7 @@ export const sync: Translation<typeof source> = {
   state: {
     signedOut: 'Aus · dein Tagebuch bleibt auf diesem Handy',
     off: 'Ausgeschaltet',
-    syncing: 'Synchronisiere …',
+    syncing: 'Wird synchronisiert',
     failed: 'Nicht synchron',
     pending: 'Änderungen offen',
     synced: 'Alles aktuell',
@@ -100,8 +100,6 @@ export const sync: Translation<typeof source> = {
       'Einträge, die es nur auf diesem Handy gibt, werden endgültig gelöscht. Ein Export sichert eine Kopie.',
     local: 'Dieses Handy',
     cloud: 'Cloud',
-    entries_one: '{{count, number}} Eintrag',
-    entries_other: '{{count, number}} Einträge',
     emptyCloud: 'Die Cloud ist leer. Dein Tagebuch wäre danach auch leer.',
     confirm: 'Ersetzen',
   },

@@ -80,11 +80,11 @@ export const calendar = {
     },
   },
   deletion: {
-    title: 'Delete this plan?',
-    message: 'It leaves your calendar, along with any reminder. This cannot be undone.',
+    title: 'Delete this event?',
+    message: 'It is removed from your calendar, along with any reminder. This cannot be undone.',
     tournamentMessage:
       'The start time, reminder and notes are deleted. The tournament and its matches stay.',
-    done_one: 'Plan deleted',
+    done_one: 'Event deleted',
     done_other: '{{count}} trainings deleted',
   },
 };

@@ -20,7 +20,8 @@ export const common = {
   seeAll: 'See all',
   addMatch: 'Add match',
   addPractice: 'Add practice',
-  saveFailed: 'Could not save. Your entry is still here. Check your free storage and try again.',
+  saveFailed:
+    'Could not save. What you entered is still here. Check your free storage and try again.',
   deleteFailed: 'Could not delete. Nothing was changed.',
   clearSearch: 'Clear search',
   searchOrAdd: 'Search or add a name',

@@ -117,7 +117,7 @@ export const matchForm = {
     },
     asEnteredHint: 'The matches that you enter decide',
     total: '{{total}} matches',
-    totalLabel: 'Matches in all',
+    totalLabel: 'Total matches',
     subMatch: 'Match {{number}}',
     subMatchOptions: 'Options for match {{number}}',
     teammateResult: { win: 'Won', loss: 'Lost' },

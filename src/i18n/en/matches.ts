@@ -44,7 +44,7 @@ export const matches = {
     withPartner: 'With {{name}}',
     partnerRecord: '{{wins}} won, {{losses}} lost together',
     againstOpponent: 'Against {{name}}',
-    opponentRecord: '{{wins}} won, {{losses}} lost in all',
+    opponentRecord: '{{wins}} won, {{losses}} lost overall',
     orderOfPlay: 'Order of play',
     ownRecord: 'You: {{wins}} won, {{losses}} lost',
     teammate: 'teammate',

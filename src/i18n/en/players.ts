@@ -60,10 +60,10 @@ export const players = {
   deletion: {
     title: 'Delete {{name}}?',
     withMatches_one:
-      '{{count}} match names this player. It stays in your journal and will show “Deleted player”. This cannot be undone.',
+      'This player appears in {{count}} match. It stays in your journal and will show “Deleted player”. This cannot be undone.',
     withMatches_other:
-      '{{count, number}} matches name this player. They stay in your journal and will show “Deleted player”. This cannot be undone.',
-    noMatches: 'No match names this player. This cannot be undone.',
+      'This player appears in {{count, number}} matches. They stay in your journal and will show “Deleted player”. This cannot be undone.',
+    noMatches: 'This player appears in no match. This cannot be undone.',
     done: 'Player deleted',
   },
 };

@@ -2,14 +2,14 @@ export const stats = {
   periodLabel: 'Period',
   period: { month: 'Month', year: 'Year', all: 'All time' },
   chartSummary: '{{title}}. {{values}}',
-  overallRecord: '{{record}} in all',
+  overallRecord: '{{record}} overall',
   teamDrawCount_one: '{{count}} team match drawn',
   teamDrawCount_other: '{{count}} team matches drawn',
   matchCount_one: '{{count}} match',
   matchCount_other: '{{count}} matches',
   ownMatches: {
     title: 'Your own matches',
-    description: 'Singles and doubles, also in team matches',
+    description: 'Singles and doubles, team matches included',
   },
   styles: {
     title: 'Against each style',

@@ -18,14 +18,14 @@ export const sync = {
   state: {
     signedOut: 'Off · your journal stays on this phone',
     off: 'Sync is off',
-    syncing: 'Syncing…',
+    syncing: 'Syncing',
     failed: 'Not synced',
     pending: 'Waiting to sync',
     synced: 'Up to date',
   },
   switch: {
     label: 'Sync this phone',
-    on: 'Changes sync by themselves.',
+    on: 'Changes sync automatically.',
     off: 'Nothing leaves this phone.',
   },
   progress: {
@@ -93,8 +93,6 @@ export const sync = {
       'Entries that are only on this phone will be deleted for good. An export keeps a copy.',
     local: 'On this phone',
     cloud: 'In the cloud',
-    entries_one: '{{count, number}} entry',
-    entries_other: '{{count, number}} entries',
     emptyCloud: 'The cloud is empty, so your journal would be empty too.',
     confirm: 'Replace',
   },

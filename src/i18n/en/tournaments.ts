@@ -50,11 +50,11 @@ export const tournaments = {
   },
   deletion: {
     title: 'Delete “{{name}}”?',
-    message: 'It leaves your calendar, along with any reminder. This cannot be undone.',
+    message: 'It is removed from your calendar, along with any reminder. This cannot be undone.',
     messageWithMatches_one:
-      'Its match stays in your journal. The tournament leaves your calendar, along with any reminder.',
+      'Its match stays in your journal. The tournament is removed from your calendar, along with any reminder.',
     messageWithMatches_other:
-      'Its {{count}} matches stay in your journal. The tournament leaves your calendar, along with any reminder.',
+      'Its {{count}} matches stay in your journal. The tournament is removed from your calendar, along with any reminder.',
     done: 'Tournament deleted',
   },
 };

@@ -22,7 +22,7 @@ export const validation = {
   itemMinutesAboveDuration: 'The minutes of the activities add up to more than the duration.',
   duplicateCategoryName: 'An activity with this name already exists.',
   weekdayRequired: 'Choose at least one weekday.',
-  repeatTooLong: 'A repeat can run for one year at most.',
+  repeatTooLong: 'An event can repeat for up to a year.',
   repeatHasNoOccurrence: 'None of the chosen weekdays falls between these dates.',
   targetInvalid: 'Enter a number above 0.',
   targetNotInteger: 'Enter a whole number.',

@@ -22,7 +22,7 @@ export const sync: Translation<typeof source> = {
   state: {
     signedOut: 'Désactivée · votre journal reste sur ce téléphone',
     off: 'Synchro désactivée',
-    syncing: 'Synchro en cours…',
+    syncing: 'Synchro en cours',
     failed: 'Non synchronisé',
     pending: 'Synchro en attente',
     synced: 'Tout est à jour',
@@ -99,8 +99,6 @@ export const sync: Translation<typeof source> = {
       'Les entrées qui ne sont que sur ce téléphone seront supprimées définitivement. Un export en garde une copie.',
     local: 'Ce téléphone',
     cloud: 'Cloud',
-    entries_one: '{{count, number}} entrée',
-    entries_other: '{{count, number}} entrées',
     emptyCloud: 'Le cloud est vide : votre journal le serait aussi.',
     confirm: 'Remplacer',
   },

@@ -93,7 +93,6 @@ export const sync: TranslationWithoutSingular<typeof source> = {
     message: 'この端末にしかない記録は完全に削除されます。書き出しておけばコピーを残せます。',
     local: 'この端末',
     cloud: 'クラウド',
-    entries_other: '{{count, number}}件',
     emptyCloud: 'クラウドに記録がないため、置き換えると記録は空になります。',
     confirm: '置き換える',
   },

@@ -9,7 +9,7 @@ import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { DividedRows } from '@/components/lists/DividedRows';
 import { MatchRow } from '@/components/matches/MatchRow';
-import { MenuSheet } from '@/components/overlays/Menu';
+import { MenuSheet } from '@/components/overlays/MenuSheet';
 import { EventRow } from '@/components/plannedEvents/EventRow';
 import { PracticeRow } from '@/components/practice/PracticeRow';
 import { findSoleTournamentId, type DayItem } from '@/domain/calendar/dayItems';

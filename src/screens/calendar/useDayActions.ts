@@ -4,7 +4,7 @@ import Swords from 'lucide-react-native/icons/swords';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
-import type { MenuAction } from '@/components/overlays/Menu';
+import type { MenuAction } from '@/components/overlays/MenuSheet';
 import type { LocalDate } from '@/domain/dates';
 
 type DayActions = Record<'addPractice' | 'addMatch' | 'scheduleEvent', MenuAction>;

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet } from '@/components/overlays/Menu';
+import { MenuSheet } from '@/components/overlays/MenuSheet';
 import { useOverlays } from '@/components/overlays/OverlayContext';
 import { useConfirmedDeletion } from '@/components/overlays/useConfirmedDeletion';
 import { useCategoryNames } from '@/components/practice/useCategoryNames';

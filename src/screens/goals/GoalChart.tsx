@@ -5,9 +5,9 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
+import { countRangeDays } from '@/domain/dates';
 import type { RunningTotal } from '@/domain/goals/goalMetrics';
 import { listProgressPoints } from '@/domain/goals/goalPace';
-import { countRangeDays } from '@/domain/goals/goalPeriods';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { useToday } from '@/stores/hooks';
 import { SPACING, TEXT_VARIANTS, useTheme } from '@/theme';

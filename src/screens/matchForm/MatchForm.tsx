@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextButton } from '@/components/controls/TextButton';
-import { DateField } from '@/components/forms/DateField';
 import { FormLayout } from '@/components/forms/FormLayout';
 import { TextField } from '@/components/forms/TextField';
 import { Card } from '@/components/layout/Card';
-import { TournamentField } from '@/components/tournaments/TournamentField';
 import type { MatchInput } from '@/domain/matchEntry/matchInput';
 import { changeFormat } from '@/domain/matchEntry/subMatches';
-import { MATCH_FORMATS, MATCH_KINDS } from '@/domain/matches/matchFilter';
+import { MATCH_FORMATS } from '@/domain/matches/matchFilter';
 import { SPACING } from '@/theme';
 
+import { OccasionFields } from './OccasionFields';
 import { PlayerFields } from './players/PlayerFields';
 import { ResultLine } from './ResultLine';
-import { RoundField } from './RoundField';
 import { ScoreFields } from './scores/ScoreFields';
 import { ScoreKeypad } from './scores/ScoreKeypad';
 import { TeamFields } from './team/TeamFields';
@@ -34,13 +32,9 @@ export function MatchForm({ start, onAddNext }: MatchFormProps): ReactNode {
   const form = useMatchForm(start);
   const editor = useOwnMatchEditor(form);
   const { describeOwnMatch, describeTeam } = useLiveResults();
-  const { input, setInput, errors, submission } = form;
+  const { input, setInput, updateInput, errors, submission } = form;
   const liveResult =
     input.format === 'team' ? describeTeam(input.team) : describeOwnMatch(input.ownMatch);
-
-  function updateInput(changes: Partial<MatchInput>): void {
-    setInput((current) => ({ ...current, ...changes }));
-  }
 
   return (
     <FormLayout
@@ -70,38 +64,7 @@ export function MatchForm({ start, onAddNext }: MatchFormProps): ReactNode {
           setInput(changeFormat(input, format));
         }}
       />
-      <View style={styles.row}>
-        <SegmentedControl
-          label={t('matches.kindLabel')}
-          options={MATCH_KINDS.map((kind) => ({ value: kind, label: t(`matches.kind.${kind}`) }))}
-          value={input.kind}
-          onChange={(kind) => updateInput({ kind })}
-          style={styles.wideField}
-        />
-        <DateField
-          label={t('common.date')}
-          isLabelHidden
-          value={input.date}
-          onChange={(date) => updateInput({ date })}
-          style={styles.narrowField}
-        />
-      </View>
-      <View style={styles.row}>
-        <TournamentField
-          value={input.tournamentId}
-          date={input.date}
-          onChange={(tournamentId) => updateInput({ tournamentId })}
-          style={styles.wideField}
-        />
-        {(input.tournamentId !== undefined || input.round !== '') && (
-          <RoundField
-            value={input.round}
-            error={errors.round}
-            onChange={(round) => updateInput({ round })}
-            style={styles.narrowField}
-          />
-        )}
-      </View>
+      <OccasionFields form={form} isNewMatch={!start.editedMatch} />
       {input.format === 'team' ? (
         <TeamFields form={form} editor={editor} />
       ) : (
@@ -126,8 +89,5 @@ export function MatchForm({ start, onAddNext }: MatchFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  wideField: { flexGrow: 10, maxWidth: '100%' },
-  narrowField: { flexGrow: 1, maxWidth: '100%' },
   scoreCard: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

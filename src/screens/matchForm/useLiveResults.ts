@@ -88,10 +88,11 @@ export function useLiveResults(): LiveResults {
 
     const fields = toTeamFields(team);
     const { result, won, lost } = computeTeamResult(fields);
-    if (won + lost === 0) {
-      return { text: t('matchForm.result.team.empty'), status: 'empty' };
-    }
     const requiredCountText = t('matches.firstTo', { requiredCount: getRequiredWinCount(fields) });
+    if (won + lost === 0) {
+      const detail = team.scheduledSubMatchCount === undefined ? undefined : requiredCountText;
+      return { text: t('matchForm.result.team.empty'), detail, status: 'empty' };
+    }
     if (result === 'incomplete') {
       return { ...describeStanding('team', { my: won, their: lost }), detail: requiredCountText };
     }

@@ -22,6 +22,7 @@ export interface MatchFormStart {
 export interface MatchFormState {
   input: MatchInput;
   setInput: Dispatch<SetStateAction<MatchInput>>;
+  updateInput: (changes: Partial<MatchInput>) => void;
   errors: MatchErrors;
   submission: FormSubmission;
   /** The key of the sub-match whose players and games are open for editing. */
@@ -46,6 +47,10 @@ export function useMatchForm({
     drafts.setState({ matchDraft: isDirty ? { matchId: editedMatch?.id, input } : undefined });
   }, [drafts, editedMatch, input, isDirty]);
 
+  function updateInput(changes: Partial<MatchInput>): void {
+    setInput((current) => ({ ...current, ...changes }));
+  }
+
   function clearDraft(): void {
     drafts.setState({ matchDraft: undefined });
   }
@@ -69,5 +74,5 @@ export function useMatchForm({
     save: saveValidInput,
     onDiscard: clearDraft,
   });
-  return { input, setInput, errors, submission, expandedKey, setExpandedKey };
+  return { input, setInput, updateInput, errors, submission, expandedKey, setExpandedKey };
 }

@@ -8,7 +8,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
-import { OWN_PLAYER_ID } from '@/domain/players/players';
+import { findOwnPlayer, OWN_PLAYER_ID } from '@/domain/players/players';
 import { joinDetails } from '@/i18n/textFormatters';
 import { useJournal } from '@/stores/hooks';
 import { SPACING, useTheme, type ColorName } from '@/theme';
@@ -27,7 +27,7 @@ export function ProfileHeader(): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { background, foreground } = useHeaderColors();
-  const profile = useJournal('players').get(OWN_PLAYER_ID);
+  const profile = findOwnPlayer(useJournal('players'));
   const details = joinDetails(
     profile && profile.style !== 'unknown' && t(`players.style.${profile.style}`),
     profile?.club,
@@ -38,7 +38,9 @@ export function ProfileHeader(): ReactNode {
     <View style={backgroundStyle}>
       <View style={[styles.overscroll, backgroundStyle]} />
       <Touchable
-        onPress={() => navigation.navigate('PlayerForm', { playerId: OWN_PLAYER_ID })}
+        onPress={() =>
+          navigation.navigate('PlayerForm', { playerId: profile?.id ?? OWN_PLAYER_ID })
+        }
         style={styles.header}
       >
         <View style={styles.texts}>

@@ -38,8 +38,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.md },
   side: {
     flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
+    flexBasis: '47%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -16,7 +16,10 @@ import {
   setStartTime,
   type PracticeTimes,
 } from '@/domain/practice/practiceTimes';
-import { SPACING } from '@/theme';
+import { scaleWithFont, SPACING } from '@/theme';
+
+/** With less room beside the date, the two times move below it. */
+const MIN_TIMES_WIDTH = 216;
 
 interface TimeFieldsProps {
   dateField: FormField<LocalDate>;
@@ -32,7 +35,7 @@ export function TimeFields({ dateField, timesField }: TimeFieldsProps): ReactNod
     <>
       <View style={styles.row}>
         <DateField label={t('common.date')} isLabelHidden style={styles.field} {...dateField} />
-        <View style={styles.times}>
+        <View style={[styles.times, { flexBasis: scaleWithFont(MIN_TIMES_WIDTH) }]}>
           <TimeField
             label={t('practice.startTime')}
             isLabelHidden

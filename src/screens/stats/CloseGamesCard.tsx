@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/display/Caption';
 import { Text } from '@/components/display/Text';
@@ -9,7 +9,7 @@ import type { OwnMatchStatistics } from '@/domain/statistics/ownMatchStatistics'
 import { computeWinRate, type WinLossRecord } from '@/domain/statistics/winLossRecord';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { joinDetails } from '@/i18n/textFormatters';
-import { SPACING } from '@/theme';
+import { scaleWithFont, SPACING } from '@/theme';
 
 import { ChartCard } from './ChartCard';
 
@@ -26,7 +26,7 @@ function GameFigure({ label, record }: { label: string; record: WinLossRecord })
       accessible
       role="img"
       aria-label={joinDetails(label, recordText, winRate !== undefined && formatPercent(winRate))}
-      style={[styles.figure, { minWidth: MIN_FIGURE_WIDTH * PixelRatio.getFontScale() }]}
+      style={[styles.figure, { minWidth: scaleWithFont(MIN_FIGURE_WIDTH) }]}
     >
       <View aria-hidden style={styles.ring}>
         <WinRateRing record={record} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Caption } from '@/components/display/Caption';
 import { Card } from '@/components/layout/Card';
@@ -10,7 +10,7 @@ import { MATCH_FORMATS } from '@/domain/matches/matchFilter';
 import type { MatchStatistics } from '@/domain/statistics/matchStatistics';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { joinDetails } from '@/i18n/textFormatters';
-import { createThemedStyles, RADIUS, SPACING } from '@/theme';
+import { createThemedStyles, RADIUS, scaleWithFont, SPACING } from '@/theme';
 
 import { WinRateRow } from './PercentRow';
 
@@ -26,7 +26,7 @@ export function OverallCard({ statistics }: { statistics: MatchStatistics }): Re
   const { overall, formats, own } = statistics;
   const recordText = formatRecord(overall);
   const isRecordInRing = recordText.length <= MAX_RING_CAPTION_LENGTH;
-  const flexBasis = MIN_FORMAT_ROWS_WIDTH * PixelRatio.getFontScale();
+  const flexBasis = scaleWithFont(MIN_FORMAT_ROWS_WIDTH);
   return (
     <Card hasTape>
       <View style={styles.summary}>

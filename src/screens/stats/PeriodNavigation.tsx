@@ -36,7 +36,11 @@ export function PeriodNavigation({ period, lastDate, onChange }: PeriodNavigatio
         onStep={(direction) => onChange(stepPeriod(period, direction, lastDate))}
       >
         {/* A full month name would wrap the header in some months, and move the arrows. */}
-        <Text variant="bodyBold" aria-live="polite" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text
+          variant="bodyBold"
+          accessibilityLiveRegion="polite"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {unit === 'month'
             ? capitalizeText(formatDate(date, 'shortMonth', 'always'))
             : t('format.year', { year: getYear(date) })}

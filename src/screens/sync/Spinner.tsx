@@ -5,5 +5,7 @@ import { useTheme } from '@/theme';
 
 export function Spinner({ accessibilityLabel }: { accessibilityLabel: string }): ReactNode {
   const { colors } = useTheme();
-  return <ActivityIndicator accessible aria-label={accessibilityLabel} color={colors.primary} />;
+  return (
+    <ActivityIndicator accessible accessibilityLabel={accessibilityLabel} color={colors.primary} />
+  );
 }

@@ -19,7 +19,7 @@ export function SyncSwitchCard(): ReactNode {
         subtitle={t(isEnabled ? 'sync.switch.on' : 'sync.switch.off')}
         trailing={
           <Switch
-            aria-label={t('sync.switch.label')}
+            accessibilityLabel={t('sync.switch.label')}
             value={isEnabled}
             hitSlop={SPACING.md}
             onValueChange={sync.setSyncEnabled}

@@ -30,6 +30,7 @@ const APPEARANCES: Record<SyncState, Omit<SyncSummary, 'state'>> = {
 function useSyncState(): SyncState {
   const isSignedIn = useSetting('userSubject') !== undefined;
   const isEnabled = useSetting('syncEnabled');
+  const hasSynced = useSetting('lastSyncAt') !== undefined;
   const isSyncing = useSyncStatus('isSyncing');
   const failure = useSyncStatus('failure');
   const pendingCount = useSyncStatus('pendingCount');
@@ -42,7 +43,7 @@ function useSyncState(): SyncState {
   if (failure) {
     return 'failed';
   }
-  return pendingCount > 0 ? 'pending' : 'synced';
+  return pendingCount > 0 || !hasSynced ? 'pending' : 'synced';
 }
 
 export function useSyncSummary(): SyncSummary {

@@ -32,10 +32,10 @@ export function PlayerPickerSheet({
     [players, takenIds],
   );
 
-  async function saveNewPlayer(name: string): Promise<string> {
+  async function saveNewPlayer(name: string): Promise<void> {
     const record = createPlayer(createUuid(), name);
     await saveEdits([{ type: 'Player', record }]);
-    return record.id;
+    sheetProps.onSelect(record.id);
   }
 
   return (
@@ -47,7 +47,7 @@ export function PlayerPickerSheet({
         leading: <Avatar name={name} size="small" />,
         subtitle: joinDetails(club, style !== 'unknown' && t(`players.style.${style}`)),
       })}
-      createRecord={saveNewPlayer}
+      onCreate={saveNewPlayer}
     />
   );
 }

@@ -39,6 +39,7 @@ export function ScoreFields({ editor }: { editor: OwnMatchEditor }): ReactNode {
             {t('matchForm.games.bestOf')}
           </Caption>
           <SegmentedControl
+            hasContentWidth
             label={t('matchForm.games.bestOf')}
             options={BEST_OF_OPTIONS.map((bestOf) => ({
               value: bestOf,

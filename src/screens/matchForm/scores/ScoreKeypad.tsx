@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Delete from 'lucide-react-native/icons/delete';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -34,7 +35,7 @@ export function ScoreKeypad({ editor, focus }: ScoreKeypadProps): ReactNode {
   const { describeOwnMatch } = useLiveResults();
   const { ownMatch, usesSystemKeyboard, toggleSystemKeyboard, closeKeypad, applyEntryResult } =
     editor;
-  useBackHandler(closeKeypad);
+  useBackHandler(closeKeypad, useIsFocused());
 
   return (
     <View

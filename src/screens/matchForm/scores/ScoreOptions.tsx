@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/controls/TextButton';
-import { MenuSheet, type MenuAction } from '@/components/overlays/Menu';
+import { MenuSheet, type MenuAction } from '@/components/overlays/MenuSheet';
 import { switchToGameTotals, switchToGames } from '@/domain/matchEntry/scoreModes';
 import { toScoreRows } from '@/domain/matchEntry/scoreRows';
 

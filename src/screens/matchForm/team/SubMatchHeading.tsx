@@ -8,7 +8,7 @@ import { Icon } from '@/components/display/Icon';
 import { Tag } from '@/components/display/Tag';
 import { Text } from '@/components/display/Text';
 import { SubMatchNumber } from '@/components/matches/SubMatchNumber';
-import { MenuSheet, type MenuAction } from '@/components/overlays/Menu';
+import { MenuSheet, type MenuAction } from '@/components/overlays/MenuSheet';
 import type { SubMatchInput } from '@/domain/matchEntry/matchInput';
 import { joinDetails } from '@/i18n/textFormatters';
 

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { Caption } from '@/components/display/Caption';
 import { ListCard } from '@/components/layout/Card';
-import type { MenuAction } from '@/components/overlays/Menu';
+import type { MenuAction } from '@/components/overlays/MenuSheet';
 import { useOverlays } from '@/components/overlays/OverlayContext';
 import {
   createSubMatchInput,

@@ -8,6 +8,7 @@ import { DateField } from '@/components/forms/DateField';
 import { ValidationMessage } from '@/components/forms/ErrorMessage';
 import { ListCard } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
+import { getChangesForRuleEdit } from '@/domain/plannedEvents/eventInput';
 import { findRepeatError } from '@/domain/plannedEvents/eventValidation';
 import { listOccurrenceDates } from '@/domain/plannedEvents/series';
 import { useFormatters } from '@/i18n/FormattersContext';
@@ -22,7 +23,7 @@ const REPEAT_MODES = ['none', 'weekly'] as const;
 /** An existing series shows its rule read-only until the user asks to change it. */
 export function RepeatFields({ form }: { form: EventForm }): ReactNode {
   const { t } = useTranslation();
-  const { input, updateInput } = form;
+  const { initialInput, input, updateInput } = form;
   return (
     <Section title={t('calendar.repeat.label')}>
       {input.repeat === 'unchanged' ? (
@@ -32,7 +33,7 @@ export function RepeatFields({ form }: { form: EventForm }): ReactNode {
             trailing={
               <TextButton
                 label={t('calendar.repeat.change')}
-                onPress={() => updateInput({ repeat: 'weekly' })}
+                onPress={() => updateInput(getChangesForRuleEdit(input, initialInput.date))}
               />
             }
           />
@@ -73,7 +74,7 @@ function WeeklyRuleFields({ form: { input, updateInput } }: { form: EventForm })
         onChange={(value) => updateInput({ repeatEndDate: value })}
       />
       {!error && (
-        <Caption aria-live="polite">
+        <Caption accessibilityLiveRegion="polite">
           {joinDetails(
             t('calendar.repeat.occurrenceCount', { count: dates.length }),
             formatDateRange({ start: dates[0]!, end: dates.at(-1)! }),

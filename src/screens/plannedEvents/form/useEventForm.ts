@@ -20,6 +20,7 @@ import { useEventWriter } from './useEventWriter';
 
 export interface EventForm {
   control: Control<EventInput, unknown, EventValues>;
+  initialInput: EventInput;
   input: EventInput;
   /** Sets fields that depend on each other, and validates all of them again after a failed save. */
   updateInput: (changes: Partial<EventInput>) => void;
@@ -59,5 +60,5 @@ export function useEventForm(params: RootStackParamList['PlannedEventForm'] = {}
     }
   }
 
-  return { control, input, updateInput, submission };
+  return { control, initialInput, input, updateInput, submission };
 }

@@ -37,8 +37,7 @@ export function useEventWriter(
     if (!plan) {
       return buildTrainingCreation(values, createUuid);
     }
-    const followingPlans = scope === 'following' ? listFollowingPlans(journal, plan) : [];
-    return buildTrainingUpdate({ plan, followingPlans }, values, createUuid);
+    return buildTrainingUpdate(journal, { plan, scope }, values, createUuid);
   }
 
   function removeDetailRoute(): void {

@@ -7,6 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { FigureNotes } from '@/components/display/FigureNotes';
 import { ErrorMessage } from '@/components/forms/ErrorMessage';
+import { useFormatters } from '@/i18n/FormattersContext';
 import { useJournalExport } from '@/screens/backup/useJournalExport';
 
 import { StepLayout } from './StepLayout';
@@ -28,6 +29,7 @@ export function ReplacementStep({
   onBack,
 }: ReplacementStepProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const localRecordCount = useLocalRecordCount();
   const { exportJournal, isExporting } = useJournalExport();
   return (
@@ -52,14 +54,8 @@ export function ReplacementStep({
     >
       <FigureNotes
         figures={[
-          {
-            label: t('sync.replace.local'),
-            value: t('sync.replace.entries', { count: localRecordCount }),
-          },
-          {
-            label: t('sync.replace.cloud'),
-            value: t('sync.replace.entries', { count: cloudRecordCount }),
-          },
+          { label: t('sync.replace.local'), value: formatNumber(localRecordCount) },
+          { label: t('sync.replace.cloud'), value: formatNumber(cloudRecordCount) },
         ]}
       />
       {cloudRecordCount === 0 && <ErrorMessage message={t('sync.replace.emptyCloud')} />}

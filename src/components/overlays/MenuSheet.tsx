@@ -1,11 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Tone } from '@/theme';
 
 import { Sheet } from './Sheet';
-import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
 import { DividedRows } from '../lists/DividedRows';
 import { ListRow } from '../lists/ListRow';
@@ -18,17 +16,14 @@ export interface MenuAction {
   onPress: () => void;
 }
 
-interface MenuProps {
+interface MenuSheetProps {
   title: string;
   /** A `false` entry is an action that does not apply. */
   actions: readonly (MenuAction | false)[];
+  onClose: () => void;
 }
 
-export function MenuSheet({
-  title,
-  actions,
-  onClose,
-}: MenuProps & { onClose: () => void }): ReactNode {
+export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       <DividedRows>
@@ -50,21 +45,5 @@ export function MenuSheet({
         )}
       </DividedRows>
     </Sheet>
-  );
-}
-
-export function MenuButton(menu: MenuProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon={EllipsisVertical}
-        size={20}
-        color="onSurfaceVariant"
-        accessibilityLabel={menu.title}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <MenuSheet {...menu} onClose={() => setIsOpen(false)} />}
-    </>
   );
 }

@@ -3,23 +3,25 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
+import { Icon } from '@/components/display/Icon';
+import { IconTile } from '@/components/display/IconTile';
+import { PickerField, type PickerAppearance } from '@/components/forms/PickerField';
+import { RecordPickerSheet } from '@/components/forms/RecordPickerSheet';
+import { ListRow } from '@/components/lists/ListRow';
 import type { LocalDate } from '@/domain/dates';
+import type { MatchInput } from '@/domain/matchEntry/matchInput';
 import { listTournamentsNearDate, searchTournaments } from '@/domain/tournaments/tournamentChoices';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { joinDetails } from '@/i18n/textFormatters';
-import { useJournal, useSaveEdits } from '@/stores/hooks';
+import { useJournal } from '@/stores/hooks';
 
-import { Icon } from '../display/Icon';
-import { IconTile } from '../display/IconTile';
-import { PickerField, type PickerAppearance } from '../forms/PickerField';
-import { RecordPickerSheet } from '../forms/RecordPickerSheet';
-import { ListRow } from '../lists/ListRow';
+type TournamentLink = Pick<MatchInput, 'tournamentId' | 'newTournamentName'>;
 
 interface TournamentSelection {
-  value: string | undefined;
-  /** Orders the list, and dates a tournament that is created from it. */
+  value: TournamentLink;
+  /** Orders the list. */
   date: LocalDate;
-  onChange: (tournamentId: string | undefined) => void;
+  onChange: (link: TournamentLink) => void;
 }
 
 export function TournamentField({
@@ -27,13 +29,13 @@ export function TournamentField({
   ...selection
 }: TournamentSelection & Pick<PickerAppearance, 'style'>): ReactNode {
   const { t } = useTranslation();
-  const tournament = useJournal('tournaments').get(selection.value ?? '');
+  const tournament = useJournal('tournaments').get(selection.value.tournamentId ?? '');
   return (
     <PickerField
       label={t('matches.tournament')}
       isLabelHidden
       placeholder={t('matches.tournamentPlaceholder')}
-      valueText={tournament?.name}
+      valueText={tournament?.name ?? selection.value.newTournamentName}
       leading={<Icon source={Trophy} color="tertiary" size={18} />}
       hasChevron
       style={style}
@@ -50,28 +52,25 @@ function TournamentPickerSheet({
 }: TournamentSelection & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const saveEdits = useSaveEdits();
   const tournaments = useJournal('tournaments');
   const choices = useMemo(() => listTournamentsNearDate(tournaments, date), [tournaments, date]);
 
-  async function saveNewTournament(name: string): Promise<string> {
-    const record = { id: createUuid(), name, startDate: date, endDate: date };
-    await saveEdits([{ type: 'Tournament', record }]);
-    return record.id;
+  function selectTournament(tournamentId: string | undefined): void {
+    onChange({ tournamentId, newTournamentName: undefined });
   }
 
   function clearSelection(): void {
     onClose();
-    onChange(undefined);
+    selectTournament(undefined);
   }
 
   return (
     <RecordPickerSheet
       title={t('matches.tournament')}
       emptyMessage={t('matches.tournamentPickerEmpty')}
-      selectedId={value}
+      selectedId={value.tournamentId}
       firstRow={
-        value ? (
+        value.tournamentId ? (
           <ListRow title={t('matches.noTournament')} isSelected={false} onPress={clearSelection} />
         ) : undefined
       }
@@ -80,8 +79,10 @@ function TournamentPickerSheet({
         leading: <IconTile icon={Trophy} tone="tertiary" />,
         subtitle: joinDetails(formatDateRange({ start: startDate, end: endDate }), location),
       })}
-      createRecord={saveNewTournament}
-      onSelect={onChange}
+      onCreate={async (newTournamentName) =>
+        onChange({ tournamentId: createUuid(), newTournamentName })
+      }
+      onSelect={selectTournament}
       onClose={onClose}
     />
   );
