@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { openApp, type AppDriver } from './support/appDriver';
+import { addOpponent, enterWithKeypad } from './support/matchForm';
 import { receiveCode } from '../dev/sync/mailbox';
 import { startRealServer, type RealServer } from '../dev/sync/realServer';
 
@@ -26,13 +27,8 @@ async function openSignedInApp(page: Page): Promise<AppDriver> {
 
 async function addMatch(app: AppDriver): Promise<void> {
   await app.pressButton('Add match');
-  await app.pressButton('Add new');
-  await app.enterText('Search or add a name', 'Yui Sato');
-  await app.pressButton('Add “Yui Sato”');
-  await app.findByRole('textbox', 'Game 1, your points').click();
-  for (const key of ['5', '6', '7']) {
-    await app.pressButton(key);
-  }
+  await addOpponent(app, 'Yui Sato');
+  await enterWithKeypad(app, [5, 6, 7]);
   await app.pressButton('Save');
 }
 

@@ -1,12 +1,5 @@
-import type { GoalMetric } from '@/domain/goals/goalMetrics';
-
 import type { Tour } from './tour';
 import { SEASON_RECORD_COUNT } from '../../dev/sampleJournal';
-import type { AppDriver } from '../support/appDriver';
-
-function openGoal(app: AppDriver, metric: GoalMetric): Promise<void> {
-  return app.pressButton(new RegExp(app.t(`goals.metrics.${metric}`)));
-}
 
 export const GOAL_TOURS: Tour[] = [
   {
@@ -33,13 +26,13 @@ export const GOAL_TOURS: Tour[] = [
       await inspectState('home');
       await app.pressButton(t('goals.seeAll'));
       await inspectState('all');
-      await openGoal(app, 'practiceHours');
+      await app.pressButton(new RegExp(t('goals.metrics.practiceHours')));
       await inspectState('active');
       await app.pressButton(t('common.edit'));
       await inspectState('form');
       await app.pressButton(t('common.cancel'));
       await app.pressButton(t('common.back'));
-      await openGoal(app, 'practiceSessions');
+      await app.findText(t('goals.metrics.practiceSessions')).click();
       await inspectState('achieved');
       await app.pressButton(t('common.edit'));
       await app.enterText(t('goals.form.target'), '25');

@@ -1,4 +1,4 @@
-import { PixelRatio } from 'react-native';
+import { PixelRatio, useWindowDimensions } from 'react-native';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -15,4 +15,12 @@ export const COMPACT_FONT_SCALE = 1.25;
 /** For the width of a block of text, which grows with the system's font size. */
 export function scaleWithFont(width: number): number {
   return width * PixelRatio.getFontScale();
+}
+
+const MIN_REGULAR_WIDTH = 350;
+
+/** True on a 320 pt screen, and on a wider one with a large font. */
+export function useIsNarrowScreen(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

@@ -24,13 +24,7 @@ export const TEXT_VARIANTS = {
   scriptLabel: { fontFamily: FONT_FAMILIES.script, fontSize: 14, lineHeight: 20 },
   script: { fontFamily: FONT_FAMILIES.script, fontSize: 16, lineHeight: 23 },
   scriptHeading: { fontFamily: FONT_FAMILIES.script, fontSize: 19, lineHeight: 26 },
-  // Without the spacing, this font's decimal point merges with the digits beside it.
-  scriptFigure: {
-    fontFamily: FONT_FAMILIES.script,
-    fontSize: 26,
-    lineHeight: 34,
-    letterSpacing: 1.5,
-  },
+  scriptFigure: { fontFamily: FONT_FAMILIES.script, fontSize: 26, lineHeight: 34 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

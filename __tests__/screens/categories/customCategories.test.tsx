@@ -19,7 +19,7 @@ async function openCategories(records: RecordsByType = {}): Promise<RenderedApp>
 async function addCategory(name: string): Promise<void> {
   await pressButton('New activity');
   await enterText('Name', name);
-  await pressButton('Add');
+  await pressButton('Save');
 }
 
 describe('in the practice form', () => {

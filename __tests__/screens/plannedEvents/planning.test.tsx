@@ -158,12 +158,12 @@ test.each([
 });
 
 test('returns past the detail of an occurrence that the new weekdays exclude', async () => {
-  await openSecondOccurrence();
+  await renderApp({ PlannedEvent: buildSeries(['2027-02-02', '2027-02-05']) });
+  await pressButton(/Tue 2 Feb/);
   await pressButton('Edit');
 
   await pressButton('Change');
   await toggleCheckbox('Tuesday');
-  await toggleCheckbox('Friday');
   await pressButton('Save');
   await pressButton('This and following');
 

@@ -51,7 +51,7 @@ test('schedules the reminder of a stored event at launch', async () => {
     {
       id: TRAINING.id,
       title: 'Club training',
-      body: 'Thu 21 Jan · 19:00 · Northside hall',
+      body: 'Thu 21 Jan\u00a0· 19:00\u00a0· Northside hall',
       timestamp: Date.parse('2027-01-21T18:00'),
     },
   ]);
@@ -170,7 +170,7 @@ test('rewrites pending reminders in a new language', async () => {
   await selectOption('日本語');
 
   expect(await notifications.listScheduled()).toMatchObject([
-    { body: '1月21日（木） · 19:00 · Northside hall' },
+    { body: '1月21日（木）\u00a0· 19:00\u00a0· Northside hall' },
   ]);
 });
 

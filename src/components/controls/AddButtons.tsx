@@ -3,26 +3,37 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { MatchPrefill } from '@/domain/matchEntry/initialInput';
+
 import { Button } from './Button';
 
-export function AddMatchButton(): ReactNode {
+interface AddButtonProps {
+  /** For a button that shares its row, in languages whose full label would not fit. */
+  hasShortLabel?: boolean;
+}
+
+interface AddMatchButtonProps extends AddButtonProps {
+  prefill?: Partial<MatchPrefill>;
+}
+
+export function AddMatchButton({ hasShortLabel, prefill }: AddMatchButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
-      label={t('common.addMatch')}
+      label={t(hasShortLabel ? 'common.addMatchShort' : 'common.addMatch')}
       icon={Plus}
-      onPress={() => navigation.navigate('MatchForm')}
+      onPress={() => navigation.navigate('MatchForm', prefill)}
     />
   );
 }
 
-export function AddPracticeButton(): ReactNode {
+export function AddPracticeButton({ hasShortLabel }: AddButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
-      label={t('common.addPractice')}
+      label={t(hasShortLabel ? 'common.addPracticeShort' : 'common.addPractice')}
       icon={Plus}
       variant="outlined"
       onPress={() => navigation.navigate('PracticeForm')}

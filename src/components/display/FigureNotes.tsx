@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme';
@@ -17,6 +17,24 @@ interface FigureNotesProps {
   isOnTintedBackground?: boolean;
 }
 
+/** Spaces the decimal point, which in this font merges with the digit after it. */
+function FigureText({ value }: Pick<Figure, 'value'>): ReactNode {
+  const [integerPart, ...decimalParts] = value.split(/\.(?=\d)/);
+  return (
+    <Text variant="scriptFigure">
+      {integerPart}
+      {decimalParts.map((part, index) => (
+        <Fragment key={index}>
+          <Text variant="scriptFigure" style={styles.point}>
+            .
+          </Text>
+          {part}
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
+
 /** Two figures on sticky notes side by side, which stack when they do not fit. */
 export function FigureNotes({ figures, isOnTintedBackground }: FigureNotesProps): ReactNode {
   return (
@@ -29,7 +47,7 @@ export function FigureNotes({ figures, isOnTintedBackground }: FigureNotesProps)
           style={styles.note}
         >
           <Text variant="scriptLabel">{label}</Text>
-          <Text variant="scriptFigure">{value}</Text>
+          <FigureText value={value} />
         </StickyNote>
       ))}
     </View>
@@ -38,5 +56,6 @@ export function FigureNotes({ figures, isOnTintedBackground }: FigureNotesProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.lg },
+  point: { letterSpacing: 2 },
   note: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: SPACING.sm },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COMPACT_FONT_SCALE, createThemedStyles, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, SPACING, useIsNarrowScreen } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
@@ -37,6 +37,7 @@ export function StackLayout({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: footer ? 0 : bottom }]}>
@@ -49,7 +50,7 @@ export function StackLayout({
           />
         </View>
         <Text
-          variant="header"
+          variant={isNarrow ? 'section' : 'header'}
           role="heading"
           align="center"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, useTheme } from '@/theme';
+import { SPACING, useIsNarrowScreen, useTheme } from '@/theme';
 
 import { Text } from '../display/Text';
 
@@ -22,6 +22,7 @@ export function TabLayout({
   children,
 }: TabLayoutProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, backgroundColor: colors[background] }]}>
@@ -32,7 +33,7 @@ export function TabLayout({
               {overline}
             </Text>
           )}
-          <Text variant="title" role="heading">
+          <Text variant={isNarrow ? 'header' : 'title'} role="heading">
             {title}
           </Text>
         </View>

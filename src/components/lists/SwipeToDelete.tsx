@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { COMPACT_FONT_SCALE, createThemedStyles, SPACING } from '@/theme';
@@ -18,11 +18,14 @@ import { Text } from '../display/Text';
 
 const ACTION_WIDTH = 96;
 
-type RowActions = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+type RowActions = Pick<
+  PressableProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'onPress'
+>;
 
 const RowActionsContext = createContext<RowActions>({});
 
-/** Props for a row's control that offer the swipe action to screen readers. */
+/** The last props of a row's control. They offer the swipe action to screen readers. */
 export function useRowActions(): RowActions {
   return use(RowActionsContext);
 }
@@ -40,6 +43,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const rowActions: RowActions = {
     accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
     onAccessibilityAction: () => onDelete(),
+    // Releasing a swipe must not also press the row.
+    ...(isSwiped && { onPress: undefined }),
   };
 
   return (
@@ -63,9 +68,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         </View>
       )}
     >
-      <View collapsable={false} style={isSwiped && styles.swipedContent}>
-        <RowActionsContext value={rowActions}>{children}</RowActionsContext>
-      </View>
+      <RowActionsContext value={rowActions}>{children}</RowActionsContext>
     </Swipeable>
   );
 }
@@ -74,8 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
   // Extends over the card's padding, so that the action reaches the card's edge.
   container: { marginHorizontal: -SPACING.lg },
   row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
-  // Releasing a swipe must not also press the row.
-  swipedContent: { pointerEvents: 'none' },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

@@ -7,7 +7,7 @@ import { isTeamMatch, type MatchRecord, type SubMatch } from '@/domain/records';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { joinDetails } from '@/i18n/textFormatters';
 import { useJournal } from '@/stores/hooks';
-import { createThemedStyles, RADIUS, SPACING } from '@/theme';
+import { createThemedStyles, RADIUS, scaleWithFont, SPACING } from '@/theme';
 
 import { KindTag } from './KindTag';
 import { MatchSides } from './MatchSides';
@@ -18,6 +18,9 @@ import { Caption } from '../display/Caption';
 import { TILE_SIZE } from '../display/IconTile';
 import { Text } from '../display/Text';
 import { useRowActions } from '../lists/SwipeToDelete';
+
+/** With less room for the details, the kind's tag wraps below them. */
+const MIN_DETAILS_WIDTH = 128;
 
 interface MatchRowProps {
   match: MatchRecord;
@@ -66,7 +69,7 @@ export const MatchRow = memo(function MatchRow({
           </View>
           {!('rubbers' in shownMatch) && <Caption>{describeGames(shownMatch)}</Caption>}
           <View style={[styles.line, styles.lastLine]}>
-            <Caption style={styles.texts}>
+            <Caption style={[styles.details, { flexBasis: scaleWithFont(MIN_DETAILS_WIDTH) }]}>
               {joinDetails(
                 showsDate && formatDate(match.date, 'short'),
                 describeFormat(match),
@@ -110,7 +113,8 @@ const useStyles = createThemedStyles((colors) => ({
   row: { gap: SPACING.sm, paddingVertical: SPACING.md },
   summary: { flexDirection: 'row', gap: SPACING.md },
   line: { flexDirection: 'row', gap: SPACING.sm },
-  lastLine: { alignItems: 'flex-end' },
+  lastLine: { flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 2 },
+  details: { flexGrow: 1, flexShrink: 1 },
   texts: { flex: 1 },
   subMatches: {
     gap: 6,

@@ -7,11 +7,14 @@ import { isDueForLogging, type CalendarEvent } from '@/domain/calendar/calendarE
 import { useFormatters } from '@/i18n/FormattersContext';
 import { capitalizeText, joinDetails } from '@/i18n/textFormatters';
 import { useToday } from '@/stores/hooks';
-import { SPACING } from '@/theme';
+import { scaleWithFont, SPACING, useIsNarrowScreen } from '@/theme';
 
 import { EventTile } from './EventTile';
 import { Chip } from '../controls/Chip';
 import { ListRow } from '../lists/ListRow';
+
+/** With less room, the action wraps below the summary instead of narrowing it. */
+const MIN_SUMMARY_WIDTH = 140;
 
 interface EventRowProps {
   event: CalendarEvent;
@@ -25,6 +28,7 @@ export function EventRow({ event, showsDate = false }: EventRowProps): ReactNode
   const navigation = useNavigation();
   const { formatDateRange, formatRelativeDate, formatTime } = useFormatters();
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
   const { id, type, title, dates, location, plan, tournament } = event;
   const isDue = isDueForLogging(event, today);
 
@@ -51,11 +55,11 @@ export function EventRow({ event, showsDate = false }: EventRowProps): ReactNode
 
   return (
     <View style={styles.row}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, { flexBasis: scaleWithFont(MIN_SUMMARY_WIDTH) }]}>
         <ListRow
           title={title}
           subtitle={joinDetails(describeSchedule(), location)}
-          leading={<EventTile type={type} />}
+          leading={!isNarrow && <EventTile type={type} />}
           trailing={isDue ? null : undefined}
           onPress={openDetail}
         />
@@ -78,8 +82,7 @@ export function EventRow({ event, showsDate = false }: EventRowProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // With a large font, the action wraps below the summary instead of narrowing it.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  summary: { flexGrow: 1, flexBasis: 180 },
+  summary: { flexGrow: 1 },
   action: { marginLeft: 'auto', paddingVertical: SPACING.xs },
 });

@@ -74,7 +74,7 @@ function CategoryNameForm({
         autoFocus
       />
       {status === 'failed' && <ErrorMessage message={t('common.saveFailed')} />}
-      <Button label={t(currentName ? 'common.save' : 'common.add')} onPress={submitName} />
+      <Button label={t('common.save')} onPress={submitName} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Practice } from '@/domain/records';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { joinDetails } from '@/i18n/textFormatters';
+import { useIsNarrowScreen } from '@/theme';
 
 import { useCategoryNames } from './useCategoryNames';
 import { IconTile } from '../display/IconTile';
@@ -17,6 +18,7 @@ export function PracticeRow({ practice }: { practice: Practice }): ReactNode {
   const navigation = useNavigation();
   const { formatDuration, formatTime } = useFormatters();
   const getCategoryName = useCategoryNames();
+  const isNarrow = useIsNarrowScreen();
   const categoryNames = practice.items.map(({ categoryKey }) => getCategoryName(categoryKey));
   return (
     <ListRow
@@ -25,7 +27,7 @@ export function PracticeRow({ practice }: { practice: Practice }): ReactNode {
         practice.startTime && formatTime(practice.startTime),
         practice.location,
       )}
-      leading={<IconTile icon={Timer} />}
+      leading={!isNarrow && <IconTile icon={Timer} />}
       trailing={<Text variant="section">{formatDuration(practice.durationMin)}</Text>}
       onPress={() => navigation.navigate('PracticeDetail', { practiceId: practice.id })}
     />

@@ -23,6 +23,8 @@ export const common: Translation<typeof source> = {
   seeAll: 'Alle ansehen',
   addMatch: 'Neues Spiel',
   addPractice: 'Neues Training',
+  addMatchShort: 'Spiel',
+  addPracticeShort: 'Training',
   saveFailed:
     'Speichern fehlgeschlagen. Deine Eingabe ist noch da. Prüfe den freien Speicher und versuche es erneut.',
   deleteFailed: 'Löschen fehlgeschlagen. Es wurde nichts geändert.',

@@ -6,7 +6,7 @@ export const format: Translation<typeof source> = {
   compactRange: '{{start}}–{{end}}',
   hours: '{{hours}} Std.',
   minutes: '{{minutes}} Min.',
-  hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+  hoursAndMinutes: '{{hours}}\u00a0Std. {{minutes}}\u00a0Min.',
   score: '{{my}}:{{their}}',
   record: '{{wins}}:{{losses}}',
   percent: '{{percent}} %',

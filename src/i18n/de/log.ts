@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export const log: Translation<typeof source> = {
   segments: { practice: 'Training', matches: 'Spiele' },
-  add: { practice: 'Training', matches: 'Spiel' },
   search: 'Suchen',
   closeSearch: 'Suche schließen',
   searchLabel: { practice: 'Übung, Ort oder Notiz', matches: 'Spieler, Team oder Notiz' },

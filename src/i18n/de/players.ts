@@ -57,7 +57,6 @@ export const players: Translation<typeof source> = {
     noResults: 'Noch kein Ergebnis',
     recentMatches: 'Letzte Spiele',
     showRecent: 'Nur die letzten',
-    addMatch: 'Spiel',
     addDetails: 'Spielweise notieren',
     addDetailsHint: 'Spielertyp, Beläge und deine Notizen',
   },

@@ -20,6 +20,8 @@ export const common = {
   seeAll: 'See all',
   addMatch: 'Add match',
   addPractice: 'Add practice',
+  addMatchShort: 'Add match',
+  addPracticeShort: 'Add practice',
   saveFailed:
     'Could not save. What you entered is still here. Check your free storage and try again.',
   deleteFailed: 'Could not delete. Nothing was changed.',

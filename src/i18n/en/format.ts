@@ -3,7 +3,7 @@ export const format = {
   compactRange: '{{start}}–{{end}}',
   hours: '{{hours}} h',
   minutes: '{{minutes}} min',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
   score: '{{my}}–{{their}}',
   record: '{{wins}}–{{losses}}',
   percent: '{{percent}}%',

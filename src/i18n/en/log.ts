@@ -1,6 +1,5 @@
 export const log = {
   segments: { practice: 'Practice', matches: 'Matches' },
-  add: { practice: 'Add practice', matches: 'Add match' },
   search: 'Search',
   closeSearch: 'Close search',
   searchLabel: { practice: 'Activity, location or note', matches: 'Player, team or note' },

@@ -53,7 +53,6 @@ export const players = {
     noResults: 'No result yet',
     recentMatches: 'Recent matches',
     showRecent: 'Recent only',
-    addMatch: 'Add match',
     addDetails: 'How do they play?',
     addDetailsHint: 'Add their style, rubbers and your notes',
   },

@@ -23,6 +23,8 @@ export const common: Translation<typeof source> = {
   seeAll: 'Tout voir',
   addMatch: 'Noter un match',
   addPractice: 'Noter une séance',
+  addMatchShort: 'Match',
+  addPracticeShort: 'Séance',
   saveFailed:
     'Enregistrement impossible. Votre saisie est conservée. Vérifiez l’espace libre et réessayez.',
   deleteFailed: 'Suppression impossible. Rien n’a été modifié.',

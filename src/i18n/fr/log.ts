@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export const log: Translation<typeof source> = {
   segments: { practice: 'Séances', matches: 'Matchs' },
-  add: { practice: 'Séance', matches: 'Match' },
   search: 'Rechercher',
   closeSearch: 'Fermer la recherche',
   searchLabel: { practice: 'Exercice, lieu ou note', matches: 'Joueur, équipe ou note' },

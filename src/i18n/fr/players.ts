@@ -57,7 +57,6 @@ export const players: Translation<typeof source> = {
     noResults: 'Pas encore de résultat',
     recentMatches: 'Derniers matchs',
     showRecent: 'Voir moins',
-    addMatch: 'Match',
     addDetails: 'Quel est son jeu ?',
     addDetailsHint: 'Ajoutez son style, ses revêtements et vos notes',
   },

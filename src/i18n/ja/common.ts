@@ -23,6 +23,8 @@ export const common: TranslationWithoutSingular<typeof source> = {
   seeAll: 'すべて見る',
   addMatch: '試合を記録',
   addPractice: '練習を記録',
+  addMatchShort: '試合を記録',
+  addPracticeShort: '練習を記録',
   saveFailed:
     '保存できませんでした。入力内容は残っています。空き容量を確認して、もう一度お試しください。',
   deleteFailed: '削除できませんでした。記録は変更されていません。',

@@ -3,7 +3,6 @@ import type { TranslationWithoutSingular } from '../types';
 
 export const log: TranslationWithoutSingular<typeof source> = {
   segments: { practice: '練習', matches: '試合' },
-  add: { practice: '練習を記録', matches: '試合を記録' },
   search: '検索',
   closeSearch: '検索を閉じる',
   searchLabel: { practice: 'メニュー・場所・メモ', matches: '選手・チーム・メモ' },

@@ -50,7 +50,6 @@ export const players: TranslationWithoutSingular<typeof source> = {
     noResults: '結果はまだありません',
     recentMatches: '最近の試合',
     showRecent: '最近の試合のみ',
-    addMatch: '試合を記録',
     addDetails: 'どんな選手ですか？',
     addDetailsHint: '戦型・ラバー・メモを追加',
   },

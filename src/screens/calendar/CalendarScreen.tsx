@@ -15,7 +15,7 @@ import type { KindFilter } from '@/domain/matches/matchFilter';
 import { summarizeMonth } from '@/domain/statistics/monthSummary';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useFirstWeekday, useJournal, useToday } from '@/stores/hooks';
-import { SPACING } from '@/theme';
+import { SPACING, useIsNarrowScreen } from '@/theme';
 
 import { DayCard } from './DayCard';
 import { MonthCard } from './MonthCard';
@@ -26,6 +26,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>): Reac
   const { t } = useTranslation();
   const today = useToday();
   const firstWeekday = useFirstWeekday();
+  const isNarrow = useIsNarrowScreen();
   const eventSources = useEventSources();
   const matches = useJournal('matches');
   const [kind, setKind] = useState<KindFilter>('all');
@@ -53,7 +54,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>): Reac
           <Chip label={t('common.today')} onPress={selection.selectToday} />
           <Chip
             label={t('calendar.schedule')}
-            icon={Plus}
+            icon={isNarrow ? undefined : Plus}
             variant="filled"
             onPress={openEventForm}
           />
@@ -62,6 +63,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>): Reac
     >
       <ScrollContent>
         <MonthCard selection={selection} markersByDate={markersByDate} />
+        <DayCard key={date} date={date} items={items} isFiltered={kind !== 'all'} />
         <View style={styles.toolbar}>
           <KindFilterSelect value={kind} onChange={setKind} />
           <Chip
@@ -70,7 +72,6 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>): Reac
             onPress={() => navigation.navigate('Upcoming')}
           />
         </View>
-        <DayCard key={date} date={date} items={items} isFiltered={kind !== 'all'} />
         <MonthFigures month={month} summary={summary} />
       </ScrollContent>
     </TabLayout>
@@ -83,7 +84,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginTop: -SPACING.xs,
-    marginBottom: -SPACING.md,
+    marginVertical: -SPACING.xs,
   },
 });

@@ -50,7 +50,7 @@ function GoalDetail({
       title={t('goals.detail.title')}
       onEdit={() => navigation.navigate('GoalForm', { goalId: goal.id })}
       onDelete={() => deleteGoal(goal.id, navigation.goBack)}
-      footerButton={isActive && hasStarted && <AddButton />}
+      footerButton={isActive && hasStarted && <AddButton hasShortLabel />}
     >
       <GoalProgressCard goal={goal} progress={progress} />
       {achievedDate && <GoalCelebration achievedDate={achievedDate} endDate={goal.end} />}

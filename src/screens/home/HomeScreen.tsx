@@ -11,6 +11,7 @@ import type { KindFilter } from '@/domain/matches/matchFilter';
 import { summarizeMonth } from '@/domain/statistics/monthSummary';
 import { useFormatters } from '@/i18n/FormattersContext';
 import { useJournal, useToday } from '@/stores/hooks';
+import { useIsNarrowScreen } from '@/theme';
 
 import { GoalsSection } from './GoalsSection';
 import { PracticeFigures } from './PracticeFigures';
@@ -20,6 +21,7 @@ import { ReturningUserOptions, WelcomeCard } from './Welcome';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDayHeading } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const matches = useJournal('matches');
   const practices = useJournal('practices');
@@ -50,8 +52,8 @@ export function HomeScreen(): ReactNode {
             />
             <PracticeFigures summary={summary} />
             <ButtonRow>
-              <AddPracticeButton />
-              <AddMatchButton />
+              <AddPracticeButton hasShortLabel={isNarrow} />
+              <AddMatchButton hasShortLabel={isNarrow} />
             </ButtonRow>
           </>
         ) : (

@@ -47,7 +47,7 @@ export function LogScreen({ navigation }: TabScreenProps<'Log'>): ReactNode {
           <Chip
             variant="filled"
             icon={Plus}
-            label={t(`log.add.${segment}`)}
+            label={t(showsMatches ? 'common.addMatchShort' : 'common.addPracticeShort')}
             accessibilityLabel={t(showsMatches ? 'common.addMatch' : 'common.addPractice')}
             onPress={() => navigation.navigate(showsMatches ? 'MatchForm' : 'PracticeForm')}
           />

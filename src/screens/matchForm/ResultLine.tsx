@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   lineWithButton: { justifyContent: 'space-between' },
-  result: { maxWidth: '72%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  result: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1 },
   standing: { flex: 1 },
   button: { flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },

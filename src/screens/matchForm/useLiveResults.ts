@@ -10,7 +10,6 @@ import { computeMatchResult, isWalkover } from '@/domain/scoring/matchResult';
 import { computeTeamResult, getRequiredWinCount } from '@/domain/scoring/teamResult';
 import type { CountedResult } from '@/domain/statistics/winLossRecord';
 import { useFormatters } from '@/i18n/FormattersContext';
-import { joinDetails } from '@/i18n/textFormatters';
 
 export interface LiveResult {
   text: string;
@@ -64,13 +63,10 @@ export function useLiveResults(): LiveResults {
       const scoreText = t(`matchForm.result.own.${result}`, {
         score: formatScore(gamesWon, gamesLost),
       });
-      return {
-        text: joinDetails(
-          !isWalkover(fields) && scoreText,
-          describeTermination(fields.termination),
-        ),
-        result,
-      };
+      const terminationText = describeTermination(fields.termination);
+      return terminationText && isWalkover(fields)
+        ? { text: terminationText, result }
+        : { text: scoreText, detail: terminationText, result };
     }
     return gamesWon + gamesLost === 0
       ? { text: t('matchForm.result.empty'), status: 'empty' }

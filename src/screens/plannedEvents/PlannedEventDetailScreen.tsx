@@ -3,11 +3,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import Swords from 'lucide-react-native/icons/swords';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddMatchButton } from '@/components/controls/AddButtons';
 import { Button } from '@/components/controls/Button';
 import { IconTile } from '@/components/display/IconTile';
 import { UserNotes } from '@/components/display/StickyNote';
@@ -105,13 +105,7 @@ function TournamentActions({ tournament }: { tournament: Tournament }): ReactNod
   const tournamentId = tournament.id;
   return (
     <>
-      {isRunning && (
-        <Button
-          label={t('common.addMatch')}
-          icon={Plus}
-          onPress={() => navigation.navigate('MatchForm', { tournamentId })}
-        />
-      )}
+      {isRunning && <AddMatchButton prefill={{ tournamentId }} />}
       <ListCard>
         <ListRow
           title={t('calendar.openTournament')}

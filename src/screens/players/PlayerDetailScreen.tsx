@@ -1,10 +1,9 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
+import { AddMatchButton } from '@/components/controls/AddButtons';
 import { TextButton } from '@/components/controls/TextButton';
 import { IconTile } from '@/components/display/IconTile';
 import { UserNotes } from '@/components/display/StickyNote';
@@ -94,13 +93,7 @@ export function PlayerDetailScreen({
       title={t('players.detail.title')}
       onEdit={openForm}
       onDelete={() => deletePlayer(player, navigation.goBack)}
-      footerButton={
-        <Button
-          label={t('players.detail.addMatch')}
-          icon={Plus}
-          onPress={() => navigation.navigate('MatchForm', { opponentId: playerId })}
-        />
-      }
+      footerButton={<AddMatchButton hasShortLabel prefill={{ opponentId: playerId }} />}
       hasOwnScroll
     >
       <GroupedList

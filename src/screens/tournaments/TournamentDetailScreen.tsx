@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/controls/Button';
+import { AddMatchButton } from '@/components/controls/AddButtons';
 import { DeletedRecordScreen } from '@/components/layout/DeletedRecordScreen';
 import { DetailLayout } from '@/components/layout/DetailLayout';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -53,13 +52,7 @@ export function TournamentDetailScreen({
       hasOwnScroll
       onEdit={() => navigation.navigate('TournamentForm', { tournamentId })}
       onDelete={() => deleteTournament(tournament, navigation.goBack)}
-      footerButton={
-        <Button
-          label={t('common.addMatch')}
-          icon={Plus}
-          onPress={() => navigation.navigate('MatchForm', { tournamentId, date })}
-        />
-      }
+      footerButton={<AddMatchButton hasShortLabel prefill={{ tournamentId, date }} />}
     >
       <TournamentContent tournament={tournament} />
     </DetailLayout>
