@@ -4,7 +4,13 @@ import type { Journal } from '../journal';
 import { splitIntoMonthsOrYears } from './dateBuckets';
 import { computeOwnMatchStatistics, type OwnMatchStatistics } from './ownMatchStatistics';
 import { getPeriodRange, getRecordedRange, type Period } from './periods';
-import { summarizeResults, type WinLossRecord } from './winLossRecord';
+import {
+  addResult,
+  createWinLossRecord,
+  getCountedResult,
+  summarizeResults,
+  type WinLossRecord,
+} from './winLossRecord';
 import { filterByKind, getMatchFormat, type KindFilter } from '../matches/matchFilter';
 import type { MatchFormat, MatchRecord } from '../records';
 
@@ -33,6 +39,25 @@ interface MatchStatisticsOptions {
   today: LocalDate;
 }
 
+function countResults(
+  matches: readonly MatchRecord[],
+): Pick<MatchStatistics, 'overall' | 'formats'> {
+  const overall = createWinLossRecord();
+  const formats = {
+    singles: createWinLossRecord(),
+    doubles: createWinLossRecord(),
+    team: createWinLossRecord(),
+  };
+  for (const match of matches) {
+    const result = getCountedResult(match);
+    if (result) {
+      addResult(overall, result);
+      addResult(formats[getMatchFormat(match)], result);
+    }
+  }
+  return { overall, formats };
+}
+
 function computeWinRateTrend(
   matches: readonly MatchRecord[],
   { start, end }: DateRange,
@@ -56,16 +81,9 @@ export function computeMatchStatistics(
 ): MatchStatistics {
   const range = getPeriodRange(period, getRecordedRange(journal.matches, today));
   const matches = filterByKind(sliceByDateRange(journal.matches, range), kind);
-  const summarizeFormat = (format: MatchFormat): WinLossRecord =>
-    summarizeResults(matches.filter((match) => getMatchFormat(match) === format));
   return {
     matchCount: matches.length,
-    overall: summarizeResults(matches),
-    formats: {
-      singles: summarizeFormat('singles'),
-      doubles: summarizeFormat('doubles'),
-      team: summarizeFormat('team'),
-    },
+    ...countResults(matches),
     own: computeOwnMatchStatistics(matches, journal.players),
     trend: computeWinRateTrend(journal.matches, range, kind),
   };

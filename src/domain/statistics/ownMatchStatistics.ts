@@ -1,6 +1,5 @@
 import type { Journal } from '../journal';
 import { listOwnMatches, type OwnMatch } from '../matches/participants';
-import { computeHeadToHeadRecords } from '../players/playerProfile';
 import type { MatchRecord, Player } from '../records';
 import { rankStyles, type StyleRecord } from './styleRecords';
 import {
@@ -12,7 +11,7 @@ import {
   type WinLossRecord,
 } from './winLossRecord';
 import { isGameFinished, WINNING_SCORE, type Score } from '../scoring/games';
-import { computeMatchResult, DEFAULT_BEST_OF } from '../scoring/matchResult';
+import { DEFAULT_BEST_OF } from '../scoring/matchResult';
 
 export interface PlayerRecord extends WinLossRecord {
   playerId: string;
@@ -36,13 +35,20 @@ function rankPlayers(records: ReadonlyMap<string, WinLossRecord>): PlayerRecord[
   );
 }
 
-function hasFinishedDecidingGame(match: OwnMatch): boolean {
-  const { gamesWon, gamesLost } = computeMatchResult(match);
-  return gamesWon + gamesLost === (match.bestOf ?? DEFAULT_BEST_OF);
+function hasFinishedDecidingGame({
+  bestOf = DEFAULT_BEST_OF,
+  games,
+  gameTotals,
+}: OwnMatch): boolean {
+  if (gameTotals) {
+    return gameTotals.my + gameTotals.their === bestOf;
+  }
+  const lastPossibleGame = games?.[bestOf - 1];
+  return lastPossibleGame !== undefined && isGameFinished(lastPossibleGame);
 }
 
 function isFinishedDeuceGame(game: Score): boolean {
-  return Math.max(game.my, game.their) > WINNING_SCORE && isGameFinished(game);
+  return (game.my > WINNING_SCORE || game.their > WINNING_SCORE) && isGameFinished(game);
 }
 
 /** `matches` must be sorted newest first, which ranks the more recent of two tied players higher. */
@@ -54,6 +60,7 @@ export function computeOwnMatchStatistics(
   const decidingGames = createWinLossRecord();
   const deuceGames = createWinLossRecord();
   const styles = new Map<Player['style'], WinLossRecord>();
+  const opponents = new Map<string, WinLossRecord>();
   const partners = new Map<string, WinLossRecord>();
 
   function addGameResults(match: OwnMatch, result: CountedResult): void {
@@ -73,6 +80,7 @@ export function computeOwnMatchStatistics(
   ): void {
     let previousStyle: Player['style'] | undefined;
     for (const opponentId of opponentIds) {
+      addKeyedResult(opponents, opponentId, result);
       const style = players.get(opponentId)?.style ?? 'unknown';
       // A doubles match against two players of one style counts once for that style.
       if (style !== previousStyle) {
@@ -101,7 +109,7 @@ export function computeOwnMatchStatistics(
     decidingGames,
     deuceGames,
     styles: rankStyles(styles),
-    opponents: rankPlayers(computeHeadToHeadRecords(matches)),
+    opponents: rankPlayers(opponents),
     partners: rankPlayers(partners),
   };
 }

@@ -42,9 +42,12 @@ export function addKeyedResult<Key>(
   key: Key,
   result: CountedResult,
 ): void {
-  const record = records.get(key) ?? createWinLossRecord();
+  let record = records.get(key);
+  if (!record) {
+    record = createWinLossRecord();
+    records.set(key, record);
+  }
   addResult(record, result);
-  records.set(key, record);
 }
 
 /** A whole percentage that ignores draws; undefined without a win or a loss. */
