@@ -55,7 +55,7 @@ test('a range within one month names the month once', () => {
 
 test.each([
   ['en', 45, '45 min'],
-  ['en', 100, '1 h 40 min'],
+  ['en', 100, '1\u00a0h 40\u00a0min'],
   ['de', 90, '1,5 Std.'],
   ['ja', 90, '1.5時間'],
 ] as const)('in %s, %d minutes read %s', (language, minutes, expected) => {
