@@ -3,6 +3,7 @@ import { FONT_FAMILIES } from '@/theme';
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { JournalControls } from './preview/JournalControls';
 import './preview/preview.css';
@@ -27,6 +28,8 @@ function Preview(): ReactNode {
 }
 
 async function startPreview(): Promise<void> {
+  // A phone detaches hidden tabs by default. A browser would keep them focusable.
+  enableScreens();
   await loadRequestedSampleJournal();
   // A phone has the fonts built in.
   await loadAsync({

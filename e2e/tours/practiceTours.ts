@@ -15,7 +15,7 @@ async function openPracticeLog(app: AppDriver): Promise<void> {
 
 async function submitCategoryName(app: AppDriver, name: string): Promise<void> {
   await app.enterText(app.t('common.name'), name);
-  await app.pressButton(app.t('common.add'));
+  await app.pressButton(app.t('common.save'));
 }
 
 export const PRACTICE_TOURS: Tour[] = [

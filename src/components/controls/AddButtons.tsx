@@ -21,7 +21,8 @@ export function AddMatchButton({ hasShortLabel, prefill }: AddMatchButtonProps):
   const navigation = useNavigation();
   return (
     <Button
-      label={t(hasShortLabel ? 'common.addMatchShort' : 'common.addMatch')}
+      label={t('common.addMatch')}
+      shortLabel={hasShortLabel ? t('common.addMatchShort') : undefined}
       icon={Plus}
       onPress={() => navigation.navigate('MatchForm', prefill)}
     />
@@ -33,7 +34,8 @@ export function AddPracticeButton({ hasShortLabel }: AddButtonProps): ReactNode 
   const navigation = useNavigation();
   return (
     <Button
-      label={t(hasShortLabel ? 'common.addPracticeShort' : 'common.addPractice')}
+      label={t('common.addPractice')}
+      shortLabel={hasShortLabel ? t('common.addPracticeShort') : undefined}
       icon={Plus}
       variant="outlined"
       onPress={() => navigation.navigate('PracticeForm')}

@@ -20,6 +20,8 @@ export type ButtonVariant = keyof typeof VARIANTS;
 interface ButtonProps {
   /** The visible text, which is also the accessibility label. */
   label: string;
+  /** Replaces only the visible text. */
+  shortLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
@@ -31,6 +33,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  shortLabel,
   onPress,
   variant = 'filled',
   icon,
@@ -55,7 +58,7 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isBusy && <Icon source={icon} color={content} />}
       <Text variant="section" color={content} align="center" style={styles.label}>
-        {label}
+        {shortLabel ?? label}
       </Text>
     </Touchable>
   );

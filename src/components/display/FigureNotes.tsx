@@ -1,10 +1,12 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
 import { StickyNote } from './StickyNote';
 import { Text } from './Text';
+
+const SEPARATOR_PATTERN = /([.,:–])/;
 
 interface Figure {
   label: string;
@@ -17,20 +19,19 @@ interface FigureNotesProps {
   isOnTintedBackground?: boolean;
 }
 
-/** Spaces the decimal point, which in this font merges with the digit after it. */
+/** Spaces the separator in "8.5" or "6:2", which in this font merges with the digit after it. */
 function FigureText({ value }: Pick<Figure, 'value'>): ReactNode {
-  const [integerPart, ...decimalParts] = value.split(/\.(?=\d)/);
   return (
     <Text variant="scriptFigure">
-      {integerPart}
-      {decimalParts.map((part, index) => (
-        <Fragment key={index}>
-          <Text variant="scriptFigure" style={styles.point}>
-            .
+      {value.split(SEPARATOR_PATTERN).map((part, index) =>
+        SEPARATOR_PATTERN.test(part) ? (
+          <Text key={index} variant="scriptFigure" style={styles.separator}>
+            {part}
           </Text>
-          {part}
-        </Fragment>
-      ))}
+        ) : (
+          part
+        ),
+      )}
     </Text>
   );
 }
@@ -56,6 +57,6 @@ export function FigureNotes({ figures, isOnTintedBackground }: FigureNotesProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.lg },
-  point: { letterSpacing: 2 },
+  separator: { letterSpacing: 2 },
   note: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: SPACING.sm },
 });

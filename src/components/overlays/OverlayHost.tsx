@@ -35,6 +35,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
           );
         }),
       registerOverlay: (dismiss) => {
+        // An earlier snackbar would cover the new overlay's content.
+        setSnackbar(undefined);
         dismissFunctions.add(dismiss);
         setOverlayCount(dismissFunctions.size);
         return () => {

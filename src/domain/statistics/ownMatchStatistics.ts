@@ -13,6 +13,8 @@ import {
 import { isGameFinished, WINNING_SCORE, type Score } from '../scoring/games';
 import { DEFAULT_BEST_OF } from '../scoring/matchResult';
 
+const DEUCE_SCORE = WINNING_SCORE - 1;
+
 export interface PlayerRecord extends WinLossRecord {
   playerId: string;
 }
@@ -48,7 +50,7 @@ function hasFinishedDecidingGame({
 }
 
 function isFinishedDeuceGame(game: Score): boolean {
-  return (game.my > WINNING_SCORE || game.their > WINNING_SCORE) && isGameFinished(game);
+  return game.my >= DEUCE_SCORE && game.their >= DEUCE_SCORE && isGameFinished(game);
 }
 
 /** `matches` must be sorted newest first, which ranks the more recent of two tied players higher. */
