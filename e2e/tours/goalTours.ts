@@ -37,7 +37,9 @@ export const GOAL_TOURS: Tour[] = [
       await app.pressButton(t('common.edit'));
       await app.enterText(t('goals.form.target'), '25');
       await app.pressButton(t('common.save'));
-      await app.pressButton(new RegExp(t('goals.repetition.action', { period: '.+' })));
+      // An accessible name has plain spaces in place of no-break spaces.
+      const repeatPattern = t('goals.repetition.action', { period: '.+' }).replace(/\s/g, ' ');
+      await app.pressButton(new RegExp(repeatPattern));
       await inspectState('missed-and-repeated');
       await app.pressButton(t('common.delete'));
       await inspectState('delete-dialog');

@@ -10,7 +10,7 @@ export const home: TranslationWithoutSingular<typeof source> = {
   sessionCount: '{{sessionCount}}回',
   welcome: {
     title: 'Rallybookへようこそ',
-    heading: '最初のページを書きましょう',
+    heading: '最初のページを書こう',
     message: '練習や試合を記録すると、今月のまとめがここに表示されます。',
     privacy: 'アカウントは不要です。\n記録は端末内に保存します。',
     returning: '以前にRallybookを使っていましたか？',

@@ -56,7 +56,7 @@ export const stats: TranslationWithoutSingular<typeof source> = {
   noMatches: {
     title: '試合はまだありません',
     inPeriod: {
-      all: 'この期間の試合はありません',
+      all: 'この期間は試合なし',
       official: 'この期間の公式戦はありません',
       practice: 'この期間の練習試合はありません',
     },

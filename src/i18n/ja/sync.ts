@@ -19,7 +19,7 @@ export const sync: TranslationWithoutSingular<typeof source> = {
     note: '同期は任意です。\nオフでも全機能を使えます。',
   },
   state: {
-    signedOut: 'オフ · 記録はこの端末の中だけ',
+    signedOut: 'オフ · この端末のみに保存',
     off: '同期はオフです',
     syncing: '同期中…',
     failed: '同期できません',
