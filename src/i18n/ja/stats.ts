@@ -57,8 +57,8 @@ export const stats: TranslationWithoutSingular<typeof source> = {
     title: '試合はまだありません',
     inPeriod: {
       all: 'この期間は試合なし',
-      official: 'この期間の公式戦はありません',
-      practice: 'この期間の練習試合はありません',
+      official: 'この期間は公式戦なし',
+      practice: 'この期間は練習試合なし',
     },
     message: '試合を記録すると、勝率や苦手な戦型がわかります。',
     showAll: 'すべての試合を表示',
