@@ -11,6 +11,8 @@ import { createRateLimits } from './rateLimits.js';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Above the usual 60 seconds of a proxy, which could otherwise reuse a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 type ServerOptions = Pick<Dependencies, 'config' | 'logger' | 'mailTransport'>;
 
@@ -32,6 +34,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { pool, database } = await connectDatabase(config.DATABASE_URL, logger);
   const rateLimits = createRateLimits(pool, config.AUTH_SECRET);
   const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createApp({ ...options, accessTokenKey, database, pool, rateLimits }),
   );
 

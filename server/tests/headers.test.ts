@@ -36,3 +36,12 @@ describe('pull response', () => {
       .expect('Content-Encoding', encoding);
   });
 });
+
+describe('an idle connection', () => {
+  it("outlasts a proxy's 60-second timeout", async ({ server }) => {
+    await server.http
+      .get('/health')
+      .set('Connection', 'keep-alive')
+      .expect('Keep-Alive', 'timeout=65');
+  });
+});
