@@ -1,3 +1,4 @@
+import { closeMemoryConnections } from '../support/sqlConnection';
 import { simulateSync, type RecordHistory } from '../support/syncSimulation';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 25);
@@ -19,6 +20,8 @@ function listPermittedVersions({ writes }: RecordHistory): (string | undefined)[
     (version) => getUpdatedAtMs(version) === latestMs && !replacedVersions.has(version),
   );
 }
+
+afterEach(closeMemoryConnections);
 
 test.each(SEEDS)(
   'seed %i: three phones converge on the latest write of each record',
