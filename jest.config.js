@@ -5,7 +5,6 @@ const ESM_PACKAGES = [
   '@?react-native',
   '@notifee',
   '@react-navigation',
-  '@shopify/flash-list',
   'color',
   'd3-',
   'lucide-react-native',

@@ -68,6 +68,17 @@ test('the Log renders only the rows near the viewport', async ({ page }) => {
   expect(await rows.count()).toBeLessThan(30);
 });
 
+test('scrolling the Log reaches matches from months ago', async ({ page }) => {
+  const app = await openApp(page, { recordCount: 5000 });
+  await app.openTab('Log');
+  await app.findByRole('button', /vs /).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(app.findByRole('heading', /September 2026/).first()).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+});
+
 test('a match is shared as a PNG', async ({ page }) => {
   const app = await openApp(page, { recordCount: 100 });
   await app.openTab('Log');

@@ -53,6 +53,8 @@ export async function openApp(
   const findByRole: AppDriver['findByRole'] = (role, name) =>
     phone.getByRole(role, { name, exact: true });
 
+  // On a phone, an uncaught error ends the app.
+  page.on('pageerror', (error) => expect.soft(error.stack).toBeUndefined());
   if (!usesRealClock) {
     await page.clock.setSystemTime(START_TIME);
   }

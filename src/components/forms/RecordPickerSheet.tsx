@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { SearchField } from './SearchField';
 import { Caption } from '../display/Caption';
 import { IconTile } from '../display/IconTile';
 import { Divider } from '../layout/Divider';
+import { List } from '../lists/List';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from '../overlays/Sheet';
 
@@ -98,11 +98,9 @@ function RecordPicker<Item extends { id: string; name: string }>(
         enterKeyHint="done"
       />
       {hasFailed && <ErrorMessage message={t('common.saveFailed')} />}
-      <FlashList
+      <List
         data={records}
         keyExtractor={(record) => record.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={name === '' ? props.firstRow : undefined}
         renderItem={({ item }) => (

@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
+import { List } from './List';
 import { Text } from '../display/Text';
 import { Divider } from '../layout/Divider';
-
-/** FlashList keeps a layout for every item that it is given, so items are added as they near. */
-const PAGE_SIZE = 100;
 
 interface GroupedListProps<Item> {
   items: readonly Item[];
@@ -28,8 +25,6 @@ export function GroupedList<Item extends { id: string }>({
   emptyState,
 }: GroupedListProps<Item>): ReactNode {
   const styles = useStyles();
-  const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
-  const loadedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
 
   function hasHeading(item: Item | undefined, heading: string): boolean {
     return item !== undefined && getHeading(item) === heading;
@@ -57,19 +52,14 @@ export function GroupedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      data={loadedItems}
+    <List
+      data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      onEndReached={() => setItemLimit(Math.max(itemLimit, loadedItems.length + PAGE_SIZE))}
-      onEndReachedThreshold={3}
-      // Otherwise a record added at the top would be inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -31,7 +31,7 @@ export function useRowActions(): RowActions {
 }
 
 interface SwipeToDeleteProps extends PropsWithChildren {
-  /** Must ask for confirmation. The row slides back, so a recycled row is never left open. */
+  /** Must ask for confirmation. The row slides back meanwhile. */
   onDelete: () => void;
 }
 

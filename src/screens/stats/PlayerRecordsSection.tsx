@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { TextButton } from '@/components/controls/TextButton';
 import { ListCard } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { Section } from '@/components/layout/Section';
+import { List } from '@/components/lists/List';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { PlayerRole } from '@/domain/matches/participants';
 import type { PlayerRecord } from '@/domain/statistics/ownMatchStatistics';
@@ -68,7 +68,7 @@ export function PlayerRecordsSection({
       {/* The sheet would cover a profile opened from it, so it is hidden until the user returns. */}
       {isSheetOpen && isFocused && (
         <Sheet title={title} onClose={() => setIsSheetOpen(false)} hasOwnScroll>
-          <FlashList
+          <List
             data={records}
             keyExtractor={({ playerId }) => playerId}
             renderItem={({ item }) => (
