@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
@@ -16,6 +16,41 @@ interface GroupedListProps<Item> {
   emptyState?: ReactElement;
 }
 
+interface GroupedRowProps<Item> extends Pick<GroupedListProps<Item>, 'renderRow'> {
+  item: Item;
+  heading: string;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
+}
+
+function GroupedRow<Item>({
+  item,
+  renderRow,
+  heading,
+  isFirstInGroup,
+  isLastInGroup,
+}: GroupedRowProps<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {isFirstInGroup && heading !== '' && (
+        <Text variant="script" role="heading" style={styles.heading}>
+          {heading}
+        </Text>
+      )}
+      <View
+        style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}
+      >
+        {!isFirstInGroup && <Divider />}
+        {renderRow(item)}
+      </View>
+    </>
+  );
+}
+
+// The cast keeps the type parameter, which `memo` drops.
+const MemoizedRow = memo(GroupedRow) as typeof GroupedRow;
+
 /** A virtualized list that looks like a series of cards. */
 export function GroupedList<Item extends { id: string }>({
   items,
@@ -32,22 +67,14 @@ export function GroupedList<Item extends { id: string }>({
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const heading = getHeading(item);
-    const isFirstInGroup = !hasHeading(items[index - 1], heading);
-    const isLastInGroup = !hasHeading(items[index + 1], heading);
     return (
-      <>
-        {isFirstInGroup && heading !== '' && (
-          <Text variant="script" role="heading" style={styles.heading}>
-            {heading}
-          </Text>
-        )}
-        <View
-          style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}
-        >
-          {!isFirstInGroup && <Divider />}
-          {renderRow(item)}
-        </View>
-      </>
+      <MemoizedRow
+        item={item}
+        renderRow={renderRow}
+        heading={heading}
+        isFirstInGroup={!hasHeading(items[index - 1], heading)}
+        isLastInGroup={!hasHeading(items[index + 1], heading)}
+      />
     );
   }
 
